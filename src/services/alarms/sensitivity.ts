@@ -1,0 +1,3 @@
+export const SENSITIVITIES = ['low', 'med', 'high'] as const;
+
+export type Sensitivity = (typeof SENSITIVITIES)[number];
