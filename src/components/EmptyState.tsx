@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from './AppText';
+import Button from './Button';
+import Card from './Card';
+import Icon from './Icon';
+import Rings from './Rings';
+import type { IconName } from '../theme/icons';
+import { spacing } from '../theme/spacing';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message?: string;
+  actionLabel?: string;
+  actionIcon?: IconName;
+  onAction?: () => void;
+};
+
+const CIRCLE_SIZE = 76;
+
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+}: Props): ReactElement {
+  return (
+    <View style={styles.frame}>
+      <Rings size={190} tone="neutral">
+        <Card style={styles.circle}>
+          <Icon name={icon} size={36} />
+        </Card>
+      </Rings>
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" isCentered>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="smallBody" isMuted isCentered>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {actionLabel && onAction ? (
+        <Button label={actionLabel} icon={actionIcon} onPress={onAction} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.medium,
+    paddingTop: spacing.large,
+    paddingBottom: '20%',
+  },
+  circle: {
+    width: CIRCLE_SIZE,
+    height: CIRCLE_SIZE,
+    padding: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CIRCLE_SIZE / 2,
+  },
+  texts: { width: '100%', maxWidth: 310, gap: 6, marginBottom: spacing.small },
+});

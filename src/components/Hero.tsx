@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AppText from './AppText';
+import Icon from './Icon';
+import Rings from './Rings';
+import { usePalette } from '../hooks/usePalette';
+import type { IconName } from '../theme/icons';
+import type { Tone } from '../theme/palette';
+import { radius, spacing } from '../theme/spacing';
+
+type Props = {
+  /** Drawn on a tile inside rings. */
+  icon?: IconName;
+  /** Shown in place of an icon. */
+  illustration?: ReactNode;
+  tone?: Tone;
+  title: string;
+  message?: string;
+};
+
+const MAX_RINGS_SIZE = 220;
+const RINGS_WINDOW_HEIGHT_RATIO = 0.27;
+
+export default function Hero({
+  icon,
+  illustration,
+  tone = 'neutral',
+  title,
+  message,
+}: Props): ReactElement {
+  const palette = usePalette();
+  const { height } = useWindowDimensions();
+  const ringsSize = Math.min(MAX_RINGS_SIZE, height * RINGS_WINDOW_HEIGHT_RATIO);
+  const tileColors =
+    tone === 'neutral' ? { tint: palette.primary, text: palette.onPrimary } : palette.tones[tone];
+
+  return (
+    <View style={styles.hero}>
+      {illustration}
+      {icon && !illustration && (
+        <Rings size={ringsSize} tone={tone}>
+          <View style={[styles.tile, { backgroundColor: tileColors.tint }]}>
+            <Icon name={icon} size={40} color={tileColors.text} />
+          </View>
+        </Rings>
+      )}
+      <View style={styles.texts}>
+        <AppText role="heading" variant="title" isCentered>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText isMuted isCentered>
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.medium, paddingVertical: spacing.large },
+  tile: {
+    width: 82,
+    height: 82,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.sheet,
+  },
+  texts: { width: '100%', maxWidth: 330, gap: spacing.small },
+});

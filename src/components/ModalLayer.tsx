@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import {
+  Animated,
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useThemedStyles } from '../hooks/useThemedStyles';
+import type { Palette } from '../theme/palette';
+import { spacing } from '../theme/spacing';
+
+type Props = {
+  position: 'bottom' | 'center';
+  label: string;
+  onDismiss: () => void;
+  panelStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+const ENTRY_DISTANCES = { bottom: 160, center: 16 };
+
+/** The scrim, entry animation, keyboard avoidance and Back handling of sheets and dialogs. */
+export default function ModalLayer({
+  position,
+  label,
+  onDismiss,
+  panelStyle,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const opacity = useAnimatedNumber(1, 0);
+  const translateY = opacity.interpolate({
+    inputRange: [0, 1],
+    outputRange: [ENTRY_DISTANCES[position], 0],
+  });
+
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  // The newest listener runs first. Subscribing once keeps layers in the order that they opened.
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Animated.View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      aria-live="polite"
+      onAccessibilityEscape={onDismiss}
+      style={[styles.scrim, { opacity }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View
+          style={[styles.fill, styles[position], { paddingTop: insets.top + spacing.extraLarge }]}
+        >
+          <Pressable
+            role="button"
+            aria-label={t('common.dismiss')}
+            onPress={() => onDismiss()}
+            style={StyleSheet.absoluteFill}
+          />
+          <Animated.View style={[styles.panel, panelStyle, { transform: [{ translateY }] }]}>
+            {children}
+          </Animated.View>
+        </View>
+      </KeyboardAvoidingView>
+    </Animated.View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    scrim: { flex: 1, overflow: 'hidden', backgroundColor: palette.scrim },
+    fill: { flex: 1 },
+    bottom: { justifyContent: 'flex-end' },
+    center: { justifyContent: 'center', padding: spacing.large },
+    panel: {
+      width: '100%',
+      flexShrink: 1,
+      alignSelf: 'center',
+      overflow: 'hidden',
+      backgroundColor: palette.card,
+    },
+  });
