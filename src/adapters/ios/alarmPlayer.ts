@@ -4,12 +4,14 @@ import type { Vibration } from 'react-native';
 import { createAlarmSound } from './alarmSound';
 import type { IosDevice } from '../../../modules/lapwing/src/iosDevice';
 import type { AlarmOutput, AlarmPlayer } from '../../ports/alarmPlayer';
+import type { CancelTask, Scheduler } from '../../ports/scheduler';
 import { logFailure, runLoggingFailure } from '../common/logFailure';
 import type { SoundAssets } from '../common/soundPlayer';
 
 interface AlarmDependencies {
   audio: Pick<typeof ExpoAudio, 'createAudioPlayer' | 'setAudioModeAsync'>;
   device: Pick<IosDevice, 'prepareAudioOutput' | 'setTorchEnabled'>;
+  scheduler: Scheduler;
   soundAssets: SoundAssets;
   vibration: Pick<typeof Vibration, 'vibrate'>;
 }
@@ -20,11 +22,12 @@ const TICKS_PER_VIBRATION = 4;
 
 /** Returns the function that stops the alarm. */
 function startOutput(
-  { audio, device, soundAssets, vibration }: AlarmDependencies,
+  { audio, device, scheduler, soundAssets, vibration }: AlarmDependencies,
   output: AlarmOutput,
 ): () => void {
   const sound = createAlarmSound(audio, soundAssets, output);
   let tickCount = 0;
+  let cancelNextTick: CancelTask;
 
   function setTorchEnabled(isEnabled: boolean): void {
     if (output.shouldFlash) {
@@ -33,6 +36,7 @@ function startOutput(
   }
 
   function runTick(): void {
+    cancelNextTick = scheduler.scheduleTask(TICK_INTERVAL_MS, runTick);
     // Siri, a call and unplugged headphones pause the player, and expo-audio's microphone stream
     // disables output when it starts or stops. Each tick recovers from all of them.
     runLoggingFailure('prepareAudioOutput', () => device.prepareAudioOutput(true));
@@ -44,11 +48,10 @@ function startOutput(
     tickCount += 1;
   }
 
-  const timer = setInterval(runTick, TICK_INTERVAL_MS);
   runTick();
 
   return () => {
-    clearInterval(timer);
+    cancelNextTick();
     sound.release();
     setTorchEnabled(false);
     runLoggingFailure('prepareAudioOutput', () => device.prepareAudioOutput(false));

@@ -29,6 +29,7 @@ export function createIosCorePorts(): CorePorts {
   const commonPorts = createCommonPorts(device, () => `lapwing.${device.getInstallationId()}`);
   const { appLifecycle, cryptography, soundPlayer } = commonPorts;
   const clock = createIosClock(device, () => cryptography.createUuid());
+  const scheduler = createIosScheduler(clock, appLifecycle);
 
   startScreenProtection(ScreenCapture, appLifecycle);
   device
@@ -42,6 +43,7 @@ export function createIosCorePorts(): CorePorts {
     alarmPlayer: createIosAlarmPlayer({
       audio: Audio,
       device,
+      scheduler,
       soundAssets: SOUND_ASSETS,
       vibration: Vibration,
     }),
@@ -53,7 +55,7 @@ export function createIosCorePorts(): CorePorts {
       openAppSettings: () => Linking.openSettings(),
     },
     privacyCover: null,
-    scheduler: createIosScheduler(clock, appLifecycle),
+    scheduler,
     screenMonitor: null,
     sensorSource: {
       ...createPlugSensor(Battery),
