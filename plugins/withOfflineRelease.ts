@@ -1,0 +1,27 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { type ConfigPlugin, withDangerousMod } from 'expo/config-plugins';
+
+const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+  xmlns:tools="http://schemas.android.com/tools">
+  <uses-permission android:name="android.permission.INTERNET" tools:node="remove" />
+</manifest>
+`;
+
+/**
+ * Removes INTERNET from release builds, whichever library declares it. `blockedPermissions` would
+ * also remove it from debug builds, which load their bundle over the network.
+ */
+const withOfflineRelease: ConfigPlugin = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (modConfig) => {
+      const releaseDirectory = join(modConfig.modRequest.platformProjectRoot, 'app/src/release');
+      await mkdir(releaseDirectory, { recursive: true });
+      await writeFile(join(releaseDirectory, 'AndroidManifest.xml'), RELEASE_MANIFEST);
+      return modConfig;
+    },
+  ]);
+
+export default withOfflineRelease;
