@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import {
   Animated,
   BackHandler,
@@ -10,9 +11,9 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useModalRegistration } from './ModalHost';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Palette } from '../theme/palette';
@@ -44,6 +45,8 @@ export default function ModalLayer({
     inputRange: [0, 1],
     outputRange: [ENTRY_DISTANCES[position], 0],
   });
+
+  useModalRegistration();
 
   const handleBackPress = useEffectEvent(() => {
     onDismiss();
