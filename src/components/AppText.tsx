@@ -7,6 +7,7 @@ import { i18n } from '../i18n';
 import type { Tone } from '../theme/palette';
 import {
   fontFamilies,
+  getDevanagariStyle,
   LARGE_TEXT_MAX_SCALE,
   type TextVariant,
   typography,
@@ -19,13 +20,6 @@ type Props = TextProps & {
   isBold?: boolean;
   isCentered?: boolean;
 };
-
-const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
-
-/** Vowel signs extend past Latin line heights, and letter spacing breaks the headstroke. */
-function getDevanagariStyle(fontSize: number): TextStyle {
-  return { lineHeight: Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO), letterSpacing: 0 };
-}
 
 export default function AppText({
   variant = 'body',
@@ -53,7 +47,10 @@ export default function AppText({
     <Text
       maxFontSizeMultiplier={isLarge ? LARGE_TEXT_MAX_SCALE : undefined}
       {...textProps}
-      style={[textStyle, i18n.language === 'hi' && getDevanagariStyle(fontSize)]}
+      style={[
+        textStyle,
+        i18n.language === 'hi' && getDevanagariStyle(textStyle.fontFamily, fontSize),
+      ]}
     >
       {children}
     </Text>

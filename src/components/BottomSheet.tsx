@@ -14,7 +14,7 @@ type Props = {
   isVisible: boolean;
   title?: string;
   onDismiss: () => void;
-  /** Rendered in the nearest `Portal.Host`, without the screen's navigation context. */
+  /** Rendered in the nearest `ModalHost`, without the screen's navigation context. */
   children: ReactNode;
 };
 
@@ -40,6 +40,7 @@ export default function BottomSheet({
       >
         <View style={styles.handle} />
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

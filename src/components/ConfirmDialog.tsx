@@ -52,6 +52,7 @@ export default function ConfirmDialog({
         panelStyle={[styles.dialog, { marginBottom: insets.bottom }]}
       >
         <ScrollView
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import RowDivider from './RowDivider';
 import SectionLabel from './SectionLabel';
 import { useThemedStyles } from '../hooks/useThemedStyles';
@@ -19,6 +20,8 @@ type Props<Item> = {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState?: ReactElement | null;
+  /** Lets the last row scroll clear of a `FloatingButton`. */
+  hasFloatingButton?: boolean;
 };
 
 type Cell<Item> =
@@ -52,6 +55,7 @@ export default function GroupedList<Item>({
   header,
   footer,
   emptyState,
+  hasFloatingButton = false,
 }: Props<Item>): ReactElement {
   const styles = useThemedStyles(createStyles);
   const cells = useMemo(() => flattenSections(sections, getItemKey), [sections, getItemKey]);
@@ -85,8 +89,9 @@ export default function GroupedList<Item>({
         ListEmptyComponent={emptyState}
         // Logs add their newest row at the top, where anchoring would leave it out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
       />
     </View>
   );
@@ -97,6 +102,7 @@ const createStyles = (palette: Palette) =>
     // Extends over the padding of `Screen`, so that the scroll indicator is at the display's edge.
     list: { flex: 1, marginHorizontal: -spacing.large },
     content: { paddingHorizontal: spacing.large },
+    aboveFloatingButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
     block: { gap: spacing.medium, paddingBottom: spacing.medium },
     row: {
       overflow: 'hidden',

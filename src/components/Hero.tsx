@@ -36,7 +36,7 @@ export default function Hero({
     tone === 'neutral' ? { tint: palette.primary, text: palette.onPrimary } : palette.tones[tone];
 
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, illustration ? styles.withIllustration : styles.withIcon]}>
       {illustration}
       {icon && !illustration && (
         <Rings size={ringsSize} tone={tone}>
@@ -60,7 +60,9 @@ export default function Hero({
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: spacing.medium, paddingVertical: spacing.large },
+  hero: { alignItems: 'center', paddingBottom: spacing.large },
+  withIllustration: { gap: spacing.extraLarge, paddingTop: 10 },
+  withIcon: { gap: spacing.medium, paddingTop: 26 },
   tile: {
     width: 82,
     height: 82,

@@ -27,9 +27,9 @@ const FIRST_SATELLITE_ANGLE_RADIANS = -1.2;
 
 function getRingFill(palette: Palette, tone: RingTone): ViewStyle {
   if (tone === 'accent') {
-    return { backgroundColor: palette.accent, opacity: 0.085 };
+    return { backgroundColor: palette.accent, opacity: 0.075 };
   }
-  return { backgroundColor: palette.tones[tone].graphic, opacity: palette.isDark ? 0.075 : 0.045 };
+  return { backgroundColor: palette.tones[tone].graphic, opacity: palette.isDark ? 0.07 : 0.032 };
 }
 
 function getSatellitePosition(size: number, turnFraction: number): ViewStyle {

@@ -26,6 +26,9 @@ type Props = RowContent & {
 
 const MIN_TEXT_WIDTH = 96;
 
+/** In dp at normal text size. With large text on a narrow display, the icon would split words. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 220;
+
 /** The layout shared by `ListRow`, `SwitchRow` and `OptionRow`. */
 export default function RowLayout({
   title,
@@ -36,10 +39,11 @@ export default function RowLayout({
   trailing,
   control,
 }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const isIconVisible = width >= MIN_WINDOW_WIDTH_FOR_ICON * fontScale;
   return (
     <View style={styles.row}>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && isIconVisible && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.content}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{title}</AppText>

@@ -40,6 +40,7 @@ export default function Screen({
         {header ? <View style={styles.header}>{header}</View> : null}
         {isScrollable ? (
           <ScrollView
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, styles.scrollContent]}
           >

@@ -52,7 +52,7 @@ export default function SliderRow({
   }
 
   return (
-    <View>
+    <View style={styles.row}>
       <View style={styles.labels}>
         <AppText variant="rowTitle">{label}</AppText>
         <AppText variant="smallBody" isBold>
@@ -97,6 +97,7 @@ export default function SliderRow({
 }
 
 const styles = StyleSheet.create({
+  row: { paddingTop: spacing.tiny },
   labels: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -104,7 +105,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.medium,
   },
-  control: { justifyContent: 'center', marginTop: -6, marginBottom: -spacing.tiny },
+  control: { justifyContent: 'center', marginVertical: -6 },
   track: { position: 'absolute', left: 0, right: 0 },
   slider: { height: MIN_TOUCH_TARGET_SIZE, marginHorizontal: -spacing.small },
 });

@@ -52,7 +52,7 @@ export default function TextField({
           maxFontSizeMultiplier={2}
           outlineStyle={styles.outline}
           contentStyle={[
-            isSecret && styles.secretContent,
+            isSecret && { paddingRight: MIN_TOUCH_TARGET_SIZE },
             inputProps.multiline && styles.multilineContent,
           ]}
           {...(isSecret && SECRET_INPUT_PROPS)}
@@ -90,7 +90,6 @@ const createStyles = (palette: Palette) =>
     inputFrame: { justifyContent: 'center' },
     input: { fontSize: typography.body.fontSize, backgroundColor: palette.card },
     outline: { borderRadius: radius.button },
-    secretContent: { paddingRight: MIN_TOUCH_TARGET_SIZE },
     multilineContent: { minHeight: 112, paddingTop: spacing.medium, paddingBottom: spacing.medium },
     revealControl: { position: 'absolute', right: spacing.small },
   });

@@ -26,8 +26,8 @@ const { regular, bold, extraBold } = fontFamilies;
 
 export const typography = {
   display: { fontFamily: extraBold, fontSize: 34, lineHeight: 40, letterSpacing: -1 },
-  title: { fontFamily: extraBold, fontSize: 26, lineHeight: 31, letterSpacing: -0.6 },
-  smallTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 27, letterSpacing: -0.6 },
+  title: { fontFamily: extraBold, fontSize: 26, lineHeight: 31, letterSpacing: -0.5 },
+  smallTitle: { fontFamily: extraBold, fontSize: 22, lineHeight: 27, letterSpacing: -0.5 },
   heading: { fontFamily: extraBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   rowTitle: { fontFamily: bold, fontSize: 15, lineHeight: 19 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 22 },
@@ -44,6 +44,21 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
+
+/**
+ * Inter has no Devanagari, so Hindi uses the system font at a matching weight. Its vowel signs
+ * extend past Latin line heights, and letter spacing would break the headstroke.
+ */
+export function getDevanagariStyle(fontFamily: string | undefined, fontSize: number): TextStyle {
+  return {
+    fontFamily: 'System',
+    fontWeight: fontFamily === regular ? '400' : '700',
+    lineHeight: Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
+    letterSpacing: 0,
+  };
+}
 
 /** Limits the scaling of text that is already large, so that its words fit a 320 dp screen. */
 export const LARGE_TEXT_MAX_SCALE = 1.4;
