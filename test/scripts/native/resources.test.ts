@@ -1,0 +1,18 @@
+import { findResourceProblems } from '../../../scripts/native/resources';
+
+it.each([
+  ['Sms.kt', 'getString(R.string.title)'],
+  ['Sms.kt', 'findViewById(android.R.id.content)'],
+  ['admin.xml', '<admin label="@string/title" theme="@android:style/Theme" />'],
+])('accepts %s with %s', (path, text) => {
+  expect(findResourceProblems([{ path, text }], ['string/title'])).toEqual([]);
+});
+
+it.each([
+  ['Sms.kt', 'getString(R.string.body)'],
+  ['admin.xml', '<admin label="@string/body" />'],
+])('reports the missing resource in %s', (path, text) => {
+  expect(findResourceProblems([{ path, text }], ['string/title'])).toEqual([
+    `${path}: resource string/body does not exist`,
+  ]);
+});
