@@ -52,7 +52,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-icon.png',
       monochromeImage: './assets/icons/monochrome-icon.png',
-      backgroundColor: DARK_BACKGROUND_COLOR,
+      backgroundColor: ACCENT_COLOR,
     },
     allowBackup: false,
     blockedPermissions: UNUSED_PERMISSIONS,
