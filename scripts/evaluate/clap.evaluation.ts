@@ -4,6 +4,7 @@ import path from 'node:path';
 import { WaveFile } from 'wavefile';
 import { z } from 'zod';
 
+import { VARIATIONS, type Recording } from './clapVariations';
 import { createClapDetector } from '../../src/services/alarms/clapDetector';
 import { SENSITIVITIES, type Sensitivity } from '../../src/services/alarms/sensitivity';
 import { printFigure, printRate } from '../measurement/printFigure';
@@ -11,7 +12,6 @@ import { readTable } from '../measurement/readTable';
 
 const CHUNK_MS = 100;
 const MAX_LATENCY_MS = 1200;
-const RESAMPLED_RATES_HZ = [44100, 48000];
 
 const rowSchema = z.object({
   file: z.string(),
@@ -24,20 +24,28 @@ const formatSchema = z.object({
   bitsPerSample: z.literal(16),
 });
 
-interface Clip extends z.infer<typeof rowSchema> {
-  samples: Int16Array;
-  sampleRateHz: number;
+interface Clip extends Recording {
+  label: 'clap3' | 'negative';
+  /** The time of the last clap as a fraction of the duration, which a speed change preserves. */
+  lastOnsetFraction: number;
 }
 
-function readClips(audioDirectory: string, resampledRateHz?: number): Clip[] {
-  return readTable(path.join(audioDirectory, 'index.tsv'), rowSchema).map((row) => {
-    const waveFile = new WaveFile(readFileSync(path.join(audioDirectory, row.file)));
-    if (resampledRateHz !== undefined) {
-      waveFile.toSampleRate(resampledRateHz, { method: 'cubic', LPF: false });
-    }
-    const sampleRateHz = formatSchema.parse(waveFile.fmt).sampleRate;
-    return { ...row, sampleRateHz, samples: new Int16Array(waveFile.getSamples()) };
-  });
+function getDurationMs({ samples, sampleRateHz }: Recording): number {
+  return (samples.length / sampleRateHz) * 1000;
+}
+
+function readClips(audioDirectory: string): Clip[] {
+  return readTable(path.join(audioDirectory, 'index.tsv'), rowSchema).map(
+    ({ file, label, onsetsMs }) => {
+      const waveFile = new WaveFile(readFileSync(path.join(audioDirectory, file)));
+      const recording = {
+        sampleRateHz: formatSchema.parse(waveFile.fmt).sampleRate,
+        samples: new Int16Array(waveFile.getSamples()),
+      };
+      const lastOnsetMs = Number(onsetsMs.split(',').at(-1));
+      return { ...recording, label, lastOnsetFraction: lastOnsetMs / getDurationMs(recording) };
+    },
+  );
 }
 
 /** Returns the end of the chunk in which the detector first fires, or null. */
@@ -61,7 +69,8 @@ function printAccuracy(clips: Clip[], sensitivity: Sensitivity, variant: string)
   const latenciesMs = positives
     .map(
       (clip) =>
-        (findFiringTimeMs(clip, sensitivity) ?? Infinity) - Number(clip.onsetsMs.split(',').at(-1)),
+        (findFiringTimeMs(clip, sensitivity) ?? Infinity) -
+        clip.lastOnsetFraction * getDurationMs(clip),
     )
     .filter((latencyMs) => latencyMs >= 0 && latencyMs <= MAX_LATENCY_MS);
   const falseAlarms = negatives.filter((clip) => findFiringTimeMs(clip, sensitivity) !== null);
@@ -84,12 +93,12 @@ function printAccuracy(clips: Clip[], sensitivity: Sensitivity, variant: string)
 }
 
 export default function evaluateClapDetector(dataDirectory: string): void {
-  const audioDirectory = path.join(dataDirectory, 'audio');
-  const clips = readClips(audioDirectory);
+  const clips = readClips(path.join(dataDirectory, 'audio'));
   for (const sensitivity of SENSITIVITIES) {
-    printAccuracy(clips, sensitivity, 'as recorded');
+    printAccuracy(clips, sensitivity, 'unchanged');
   }
-  for (const sampleRateHz of RESAMPLED_RATES_HZ) {
-    printAccuracy(readClips(audioDirectory, sampleRateHz), 'med', `${sampleRateHz} Hz`);
+  for (const [variant, applyVariation] of Object.entries(VARIATIONS)) {
+    const variedClips = clips.map((clip) => ({ ...clip, ...applyVariation(clip) }));
+    printAccuracy(variedClips, 'med', variant);
   }
 }

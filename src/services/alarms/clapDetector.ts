@@ -1,11 +1,10 @@
 import { createAmbientLevel } from './ambientLevel';
+import { createFrameAnalyzer, FRAME_MS, toDecibels, type Frame } from './clapFrames';
+import { createPeakFinder, PEAK_DELAY_MS, type Peak } from './clapPeaks';
+import { isTripleClap, QUIET_AFTER_MS, SEQUENCE_HISTORY_MS, type SoundEvent } from './clapSequence';
 import type { Sensitivity } from './sensitivity';
 
 const THRESHOLDS_DB: Record<Sensitivity, number> = { low: 24, med: 18, high: 12 };
-const FRAME_MS = 10;
-const MAX_CLAP_DURATION_MS = 80;
-const SEQUENCE_WINDOW_MS = 2000;
-const REQUIRED_CLAP_COUNT = 3;
 
 export interface ClapDetectorOptions {
   sensitivity: Sensitivity;
@@ -13,9 +12,9 @@ export interface ClapDetectorOptions {
 }
 
 export interface ClapDetector {
-  /** Accepts mono PCM in chunks of any size. Returns true when a triple clap completes. */
+  /** Accepts mono PCM in chunks of any size. Returns true once, about 0.8 s after a third clap. */
   processSamples(samples: Int16Array): boolean;
-  /** The loudest frame of the last chunk in dB above ambient, divided by the threshold. */
+  /** The loudest frame of the last chunk in dB above ambient, divided by the threshold; at least 0. */
   getLevelRatio(): number;
 }
 
@@ -24,49 +23,55 @@ export function createClapDetector({
   sampleRateHz,
 }: ClapDetectorOptions): ClapDetector {
   const thresholdDb = THRESHOLDS_DB[sensitivity];
-  const frameLength = Math.round((sampleRateHz * FRAME_MS) / 1000);
+  const analyzeSamples = createFrameAnalyzer(sampleRateHz, processFrame);
   const ambientLevel = createAmbientLevel();
-  let energy = 0;
-  let sampleCount = 0;
-  let timeMs = 0;
-  let loudDurationMs = 0;
-  let clapTimesMs: number[] = [];
+  const findPeak = createPeakFinder();
+  let events: SoundEvent[] = [];
+  const pendingClaps: SoundEvent[] = [];
+  // The time of the frame that findPeak is judging.
+  let timeMs = -PEAK_DELAY_MS;
+  let ambientDb = 0;
+  let loudestAboveAmbientDb = 0;
   let levelRatio = 0;
+  let hasFired = false;
 
-  function processFrame(levelDb: number): boolean {
-    const ratio = (levelDb - ambientLevel.addFrame(levelDb)) / thresholdDb;
-    levelRatio = Math.max(levelRatio, ratio);
-    if (ratio > 1) {
-      loudDurationMs += FRAME_MS;
-      return false;
+  function addEvent(peak: Peak): void {
+    const isClap = peak.hasClapShape && peak.levelDb - ambientDb > thresholdDb;
+    const event = { ...peak, timeMs, isClap };
+    const oldestTimeMs = timeMs - QUIET_AFTER_MS - SEQUENCE_HISTORY_MS;
+    events = [...events.filter((earlierEvent) => earlierEvent.timeMs >= oldestTimeMs), event];
+    if (isClap) {
+      pendingClaps.push(event);
     }
-    if (loudDurationMs > 0 && loudDurationMs < MAX_CLAP_DURATION_MS) {
-      clapTimesMs = [...clapTimesMs, timeMs].filter(
-        (clapMs) => timeMs - clapMs <= SEQUENCE_WINDOW_MS,
-      );
+  }
+
+  function processFrame(frame: Frame): void {
+    timeMs += FRAME_MS;
+    // A muted microphone delivers zeros, which say nothing about the room.
+    if (frame.power > 0) {
+      const levelDb = toDecibels(frame.power);
+      ambientDb = ambientLevel.addFrame(levelDb);
+      loudestAboveAmbientDb = Math.max(loudestAboveAmbientDb, levelDb - ambientDb);
     }
-    loudDurationMs = 0;
-    if (clapTimesMs.length < REQUIRED_CLAP_COUNT) {
-      return false;
+    const peak = findPeak(frame);
+    if (peak) {
+      addEvent(peak);
     }
-    clapTimesMs = [];
-    return true;
+    const oldestClap = pendingClaps[0];
+    if (oldestClap && timeMs - oldestClap.timeMs >= QUIET_AFTER_MS) {
+      pendingClaps.shift();
+      hasFired ||= isTripleClap(events, oldestClap);
+    }
   }
 
   function processSamples(samples: Int16Array): boolean {
-    let hasFired = false;
-    levelRatio = 0;
-    for (const sample of samples) {
-      energy += sample * sample;
-      sampleCount += 1;
-      if (sampleCount === frameLength) {
-        timeMs += FRAME_MS;
-        if (energy > 0 && processFrame(10 * Math.log10(1 + energy / frameLength))) {
-          hasFired = true;
-        }
-        energy = 0;
-        sampleCount = 0;
-      }
+    const startTimeMs = timeMs;
+    hasFired = false;
+    loudestAboveAmbientDb = 0;
+    analyzeSamples(samples);
+    // A chunk that completes no frame leaves the meter as it was.
+    if (timeMs > startTimeMs) {
+      levelRatio = loudestAboveAmbientDb / thresholdDb;
     }
     return hasFired;
   }

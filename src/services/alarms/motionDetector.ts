@@ -5,8 +5,13 @@ import type { AccelerationSample } from '../../ports/sensorSource';
 /** In m/s². */
 export const MOTION_THRESHOLDS: Record<Sensitivity, number> = { low: 1.5, med: 1.0, high: 0.6 };
 const MIN_MOTION_DURATION_MS = 300;
-/** A carried phone swings through its resting vector, so a shorter dip continues the motion. */
-const MAX_DIP_DURATION_MS = 200;
+/**
+ * A carried phone swings through its resting vector, so time below the threshold does not reset
+ * the duration. It is subtracted at this rate.
+ */
+const DECAY_RATE = 0.5;
+/** A longer gap between samples is a stalled sensor, not a measured motion. */
+const MAX_SAMPLE_INTERVAL_MS = 100;
 
 export interface MotionDetectorOptions {
   sensitivity: Sensitivity;
@@ -27,23 +32,24 @@ export function createMotionDetector({
 }: MotionDetectorOptions): MotionDetector {
   const threshold = MOTION_THRESHOLDS[sensitivity];
   let restingVector = getMedianVector(restingSamples);
-  let previousSampleMs = -Infinity;
-  let lastMotionMs = -Infinity;
+  let previousSampleMs = 0;
   let motionDurationMs = 0;
   let levelRatio = 0;
 
   function processSample(sample: AccelerationSample): boolean {
     restingVector ??= sample;
+    const wasMoving = levelRatio > 1;
     levelRatio = getDistance(sample, restingVector) / threshold;
-    const intervalMs = sample.timeMs - previousSampleMs;
+    // Each sample holds until the next one, so the interval belongs to the previous sample.
+    const intervalMs = Math.max(0, sample.timeMs - previousSampleMs);
     previousSampleMs = sample.timeMs;
-    if (levelRatio <= 1) {
-      return false;
-    }
-    const isSameMotion = sample.timeMs - lastMotionMs <= MAX_DIP_DURATION_MS;
-    motionDurationMs = isSameMotion ? motionDurationMs + intervalMs : 0;
-    lastMotionMs = sample.timeMs;
-    return motionDurationMs >= MIN_MOTION_DURATION_MS;
+    motionDurationMs = wasMoving
+      ? Math.min(
+          MIN_MOTION_DURATION_MS,
+          motionDurationMs + Math.min(intervalMs, MAX_SAMPLE_INTERVAL_MS),
+        )
+      : Math.max(0, motionDurationMs - intervalMs * DECAY_RATE);
+    return motionDurationMs === MIN_MOTION_DURATION_MS;
   }
 
   return { processSample, getLevelRatio: () => levelRatio };

@@ -5,8 +5,8 @@ import type { AccelerationSample, ProximityReading } from '../../ports/sensorSou
 
 /** Motion counts this long before and after the change to "far": the pull precedes the change. */
 const MOTION_WINDOW_MS = 1000;
-/** A pocket has no resting vector, so motion is the change from the sample this much earlier. */
-const REFERENCE_AGE_MS = 500;
+/** Covers the motion window of a proximity reading that arrives up to 2 s late. */
+const HISTORY_MS = 3000;
 
 export interface PocketDetectorOptions {
   sensitivity: Sensitivity;
@@ -22,15 +22,32 @@ export interface PocketDetector {
   isInPocket(): boolean;
 }
 
+/** A pocket has no resting vector, so the change is measured from the start of the window. */
+function hasMotionAround(
+  timeMs: number,
+  samples: readonly AccelerationSample[],
+  threshold: number,
+): boolean {
+  const earlierSamples = samples.filter((sample) => sample.timeMs < timeMs - MOTION_WINDOW_MS);
+  const windowSamples = samples.filter(
+    (sample) => Math.abs(sample.timeMs - timeMs) <= MOTION_WINDOW_MS,
+  );
+  const reference = earlierSamples.at(-1) ?? windowSamples[0];
+  return (
+    reference !== undefined &&
+    windowSamples.some((sample) => getDistance(sample, reference) > threshold)
+  );
+}
+
 export function createPocketDetector({ sensitivity }: PocketDetectorOptions): PocketDetector {
   const threshold = MOTION_THRESHOLDS[sensitivity];
-  let recentSamples: AccelerationSample[] = [];
+  const recentSamples: AccelerationSample[] = [];
   let isNear = false;
+  // A return to "near" does not clear it: the thief's hand or pocket covers the sensor too.
   let uncoveredAtMs: number | null = null;
-  let lastMotionMs = -Infinity;
 
-  function consumeRemoval(): boolean {
-    if (uncoveredAtMs === null || Math.abs(lastMotionMs - uncoveredAtMs) > MOTION_WINDOW_MS) {
+  function detectRemoval(): boolean {
+    if (uncoveredAtMs === null || !hasMotionAround(uncoveredAtMs, recentSamples, threshold)) {
       return false;
     }
     uncoveredAtMs = null;
@@ -38,22 +55,24 @@ export function createPocketDetector({ sensitivity }: PocketDetectorOptions): Po
   }
 
   function processProximity(reading: ProximityReading): boolean {
-    if (reading.isNear) {
-      uncoveredAtMs = null;
-    } else if (isNear) {
+    if (isNear && !reading.isNear) {
       uncoveredAtMs = reading.timeMs;
     }
     isNear = reading.isNear;
-    return consumeRemoval();
+    return detectRemoval();
   }
 
   function processSample(sample: AccelerationSample): boolean {
-    if (getDistance(sample, recentSamples[0] ?? sample) > threshold) {
-      lastMotionMs = sample.timeMs;
-    }
-    recentSamples = recentSamples.filter(({ timeMs }) => sample.timeMs - timeMs < REFERENCE_AGE_MS);
+    const oldestTimeMs = sample.timeMs - HISTORY_MS;
     recentSamples.push(sample);
-    return consumeRemoval();
+    // One older sample stays, as the reference after a gap in the stream.
+    while (recentSamples[1] && recentSamples[1].timeMs < oldestTimeMs) {
+      recentSamples.shift();
+    }
+    if (uncoveredAtMs !== null && uncoveredAtMs < oldestTimeMs) {
+      uncoveredAtMs = null;
+    }
+    return detectRemoval();
   }
 
   return { processProximity, processSample, isInPocket: () => isNear };
