@@ -12,6 +12,7 @@ import { createProximitySubscription } from './proximity';
 import { createIosScheduler } from './scheduler';
 import { startScreenProtection } from './screenProtection';
 import { getIosDevice } from '../../../modules/lapwing/src/iosDevice';
+import { SOUND_ASSETS } from '../../constants/soundAssets';
 import type { CorePorts } from '../../ports/corePorts';
 import {
   createCommonPermissionHandlers,
@@ -19,7 +20,6 @@ import {
   createMicrophoneSubscription,
 } from '../common/commonPorts';
 import { logFailure, runLoggingFailure } from '../common/logFailure';
-import { SOUND_ASSETS } from '../common/soundAssets';
 
 /** Call once at start-up: it also applies the screen and storage protections. */
 export function createIosCorePorts(): CorePorts {

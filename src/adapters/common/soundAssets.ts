@@ -1,9 +1,0 @@
-import type { SoundAssets } from './soundPlayer';
-import beacon from '../../../assets/sounds/beacon.wav';
-import bell from '../../../assets/sounds/bell.wav';
-import klaxon from '../../../assets/sounds/klaxon.wav';
-import lapwing from '../../../assets/sounds/lapwing.wav';
-import siren from '../../../assets/sounds/siren.wav';
-import warning from '../../../assets/sounds/warning.wav';
-
-export const SOUND_ASSETS: SoundAssets = { beacon, bell, klaxon, lapwing, siren, warning };

@@ -1,0 +1,27 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { formatDayLabel } from './formatTime';
+
+export interface DaySection<Item> {
+  label: string;
+  items: Item[];
+}
+
+/** Splits `items`, which are in time order, into one list section per local day. */
+export function groupByDay<Item>(
+  items: readonly Item[],
+  getTimeMs: (item: Item) => number,
+  nowMs: number,
+): DaySection<Item>[] {
+  const sections: (DaySection<Item> & { timeMs: number })[] = [];
+  for (const item of items) {
+    const timeMs = getTimeMs(item);
+    const section = sections.at(-1);
+    if (section && isSameDay(section.timeMs, timeMs)) {
+      section.items.push(item);
+    } else {
+      sections.push({ label: formatDayLabel(timeMs, nowMs), items: [item], timeMs });
+    }
+  }
+  return sections;
+}
