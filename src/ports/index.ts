@@ -1,4 +1,22 @@
+import type { AppLockPorts } from './appLockPorts';
+import type { BatteryPorts } from './batteryPorts';
 import type { CorePorts } from './corePorts';
+import type { HardwarePorts } from './hardwarePorts';
+import type { IntruderPorts } from './intruderPorts';
+import type { LinkPorts } from './linkPorts';
+import type { ScanPorts } from './scanPorts';
+import type { SmsPorts } from './smsPorts';
+import type { SpamPorts } from './spamPorts';
+import type { VaultPorts } from './vaultPorts';
 
 /** Every device capability. `index.ts` passes the phone's adapters; tests and `dev/` pass fakes. */
-export type Ports = CorePorts;
+export type Ports = CorePorts &
+  IntruderPorts &
+  SmsPorts &
+  VaultPorts &
+  ScanPorts &
+  AppLockPorts &
+  HardwarePorts &
+  LinkPorts &
+  SpamPorts &
+  BatteryPorts;

@@ -1,3 +1,41 @@
+import { alarms } from './alarms';
+import { appLock } from './appLock';
+import { battery } from './battery';
 import { common } from './common';
+import { courses } from './courses';
+import { credential } from './credential';
+import { events } from './events';
+import { hardware } from './hardware';
+import { home } from './home';
+import { intruders } from './intruders';
+import { links } from './links';
+import { onboarding } from './onboarding';
+import { permissions } from './permissions';
+import { scan } from './scan';
+import { settings } from './settings';
+import { shell } from './shell';
+import { sms } from './sms';
+import { spam } from './spam';
+import { vault } from './vault';
 
-export const en = { common } as const;
+export const en = {
+  alarms,
+  common,
+  credential,
+  events,
+  home,
+  onboarding,
+  permissions,
+  settings,
+  shell,
+  intruders,
+  sms,
+  vault,
+  scan,
+  appLock,
+  hardware,
+  links,
+  spam,
+  battery,
+  courses,
+} as const;

@@ -1,0 +1,28 @@
+import { createAndroidAppLockPorts } from './appLockPorts';
+import { createAndroidBatteryPorts } from './batteryPorts';
+import { createAndroidCorePorts } from './corePorts';
+import { createAndroidHardwarePorts } from './hardwarePorts';
+import { createAndroidIntruderPorts } from './intruderPorts';
+import { createAndroidLinkPorts } from './linkPorts';
+import { createAndroidScanPorts } from './scanPorts';
+import { createAndroidSmsPorts } from './smsPorts';
+import { createAndroidSpamPorts } from './spamPorts';
+import { createAndroidVaultPorts } from './vaultPorts';
+import type { Ports } from '../../ports';
+
+/** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
+export function createAndroidPorts(): Ports {
+  const core = createAndroidCorePorts();
+  return {
+    ...core,
+    ...createAndroidIntruderPorts(core),
+    ...createAndroidSmsPorts(core),
+    ...createAndroidVaultPorts(core),
+    ...createAndroidScanPorts(core),
+    ...createAndroidAppLockPorts(core),
+    ...createAndroidHardwarePorts(core),
+    ...createAndroidLinkPorts(core),
+    ...createAndroidSpamPorts(core),
+    ...createAndroidBatteryPorts(core),
+  };
+}

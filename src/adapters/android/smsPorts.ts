@@ -1,0 +1,4 @@
+import type { CorePorts } from '../../ports/corePorts';
+import type { SmsPorts } from '../../ports/smsPorts';
+
+export const createAndroidSmsPorts: (core: CorePorts) => SmsPorts = () => ({ smsGateway: null });

@@ -1,0 +1,4 @@
+import type { BatteryPorts } from '../../ports/batteryPorts';
+import type { CorePorts } from '../../ports/corePorts';
+
+export const createIosBatteryPorts: (core: CorePorts) => BatteryPorts = () => ({});

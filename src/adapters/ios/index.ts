@@ -1,0 +1,28 @@
+import { createIosAppLockPorts } from './appLockPorts';
+import { createIosBatteryPorts } from './batteryPorts';
+import { createIosCorePorts } from './corePorts';
+import { createIosHardwarePorts } from './hardwarePorts';
+import { createIosIntruderPorts } from './intruderPorts';
+import { createIosLinkPorts } from './linkPorts';
+import { createIosScanPorts } from './scanPorts';
+import { createIosSmsPorts } from './smsPorts';
+import { createIosSpamPorts } from './spamPorts';
+import { createIosVaultPorts } from './vaultPorts';
+import type { Ports } from '../../ports';
+
+/** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
+export function createIosPorts(): Ports {
+  const core = createIosCorePorts();
+  return {
+    ...core,
+    ...createIosIntruderPorts(core),
+    ...createIosSmsPorts(core),
+    ...createIosVaultPorts(core),
+    ...createIosScanPorts(core),
+    ...createIosAppLockPorts(core),
+    ...createIosHardwarePorts(core),
+    ...createIosLinkPorts(core),
+    ...createIosSpamPorts(core),
+    ...createIosBatteryPorts(core),
+  };
+}

@@ -1,0 +1,4 @@
+import type { CorePorts } from '../../ports/corePorts';
+import type { IntruderPorts } from '../../ports/intruderPorts';
+
+export const createIosIntruderPorts: (core: CorePorts) => IntruderPorts = () => ({});

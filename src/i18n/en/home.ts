@@ -1,0 +1,32 @@
+export const home = {
+  neverScanned: 'No scan so far',
+  lastScan: 'Last scan: {{day}}, {{time}}',
+  scanNow: 'Scan now',
+  score: {
+    label: 'Security score {{value}} of 100',
+    outOf: 'of 100',
+    ratings: {
+      notScanned: 'Not scanned yet',
+      safe: 'Well protected',
+      warning: 'Needs attention',
+      dangerous: 'At risk',
+    },
+    runFirstScan: 'Run your first scan',
+    runFirstScanHint: 'The score counts only what has been checked.',
+    nothingToFix: 'Nothing to fix',
+    nothingToFixHint: 'The last scan found nothing that lowers the score.',
+    thingsToFix_one: 'One thing to fix',
+    thingsToFix_other: '{{count}} things to fix',
+    deductions: {
+      dangerousApps: 'Dangerous apps found',
+      rooted: 'Signs of rooting',
+      insecureWifi: 'Wi-Fi is insecure',
+      linkProtectionOff: 'Link protection is off',
+      noCredential: 'No PIN or password',
+    },
+  },
+  alarms: 'Alarms',
+  armedCount: '{{count}} armed',
+  recentActivity: 'Recent activity',
+  seeAll: 'See all',
+} as const;

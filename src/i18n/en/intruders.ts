@@ -1,0 +1,1 @@
+export const intruders = {} as const;

@@ -1,0 +1,3 @@
+export interface AppLockPorts {
+  windowMonitor: object | null;
+}

@@ -1,0 +1,1 @@
+export type BatteryPorts = Record<never, never>;

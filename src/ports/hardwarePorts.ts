@@ -1,0 +1,3 @@
+export interface HardwarePorts {
+  hardwareUseSource: object | null;
+}

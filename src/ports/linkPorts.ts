@@ -1,0 +1,3 @@
+export interface LinkPorts {
+  linkSource: object | null;
+}

@@ -1,0 +1,3 @@
+export interface ScanPorts {
+  packageInventory: object | null;
+}

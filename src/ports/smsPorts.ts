@@ -1,0 +1,3 @@
+export interface SmsPorts {
+  smsGateway: object | null;
+}

@@ -1,0 +1,3 @@
+export interface SpamPorts {
+  notificationSource: object | null;
+}

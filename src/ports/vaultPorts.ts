@@ -1,0 +1,1 @@
+export type VaultPorts = Record<never, never>;

@@ -1,0 +1,31 @@
+import { isFaultStatus, selectModeStatus, type FaultStatus } from './alarmSelectors';
+import { SECOND_MS } from '../../constants/time';
+import { i18n } from '../../i18n';
+import { SENSOR_MODES, type SensorMode } from '../../services/alarms/alarmModes';
+import { showNotificationAfter } from '../notifications/notificationThunks';
+import type { ListenerContext, RootState } from '../types';
+
+/** The service and its microphone access take a moment to start. */
+const FAULT_GRACE_PERIOD_MS = 3 * SECOND_MS;
+
+function selectNotifiableFault(state: RootState, mode: SensorMode): FaultStatus | null {
+  const status = selectModeStatus(state, mode);
+  // Every call and voice note takes the microphone, and listening resumes by itself.
+  return isFaultStatus(status) && status !== 'microphoneBusy' ? status : null;
+}
+
+/** Shows a notification for as long as a mode is on but would not fire. */
+export function startFaultListeners({ dispatch, runWhile }: ListenerContext): void {
+  for (const mode of SENSOR_MODES) {
+    runWhile(
+      (state) => selectNotifiableFault(state, mode),
+      (fault) =>
+        dispatch(
+          showNotificationAfter(FAULT_GRACE_PERIOD_MS, {
+            title: i18n.t('alarms.faultTitle', { name: i18n.t(`alarms.modes.${mode}.name`) }),
+            body: i18n.t(`alarms.faults.${fault}`),
+          }),
+        ),
+    );
+  }
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const appLockSlice = createSlice({ name: 'appLock', initialState: {}, reducers: {} });

@@ -1,0 +1,3 @@
+import type { StoreFeature } from '../types';
+
+export const batteryFeature: StoreFeature = {};

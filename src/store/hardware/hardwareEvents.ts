@@ -1,0 +1,1 @@
+export const hardwareEventSchemas = [] as const;

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const hardwareSlice = createSlice({ name: 'hardware', initialState: {}, reducers: {} });

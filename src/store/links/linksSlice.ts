@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const linksSlice = createSlice({ name: 'links', initialState: {}, reducers: {} });

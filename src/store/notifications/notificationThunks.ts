@@ -1,0 +1,40 @@
+import type { NotificationText } from '../../ports/notifier';
+import type { Unsubscribe } from '../../ports/subscription';
+import { logError } from '../../utils/logError';
+import { logEvent } from '../events/eventThunks';
+import { refreshPermissions } from '../permissions/permissionThunks';
+import type { AppThunk } from '../types';
+
+/**
+ * Posts a notification and resolves to its id. When posting is refused it logs an event, refreshes
+ * the permissions so that features show "Permission needed", and resolves to null.
+ */
+export function notifyOwner(title: string, body: string): AppThunk<Promise<string | null>> {
+  return async (dispatch, _getState, { ports }) => {
+    const id = await ports.notifier.postNotification(title, body).catch(() => null);
+    if (id === null) {
+      dispatch(logEvent('system', { kind: 'notificationRefused', title }));
+      await dispatch(refreshPermissions());
+    }
+    return id;
+  };
+}
+
+/** Posts a notification after `delayMs`. The returned function prevents or removes it. */
+export function showNotificationAfter(
+  delayMs: number,
+  { title, body }: NotificationText,
+): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { ports }) => {
+    let postedId = Promise.resolve<string | null>(null);
+    const cancelTask = ports.scheduler.scheduleTask(delayMs, () => {
+      postedId = dispatch(notifyOwner(title, body));
+    });
+    return () => {
+      cancelTask();
+      postedId
+        .then((id) => (id === null ? undefined : ports.notifier.cancelNotification(id)))
+        .catch(logError);
+    };
+  };
+}

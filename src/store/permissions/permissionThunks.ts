@@ -1,0 +1,46 @@
+import {
+  permissionsChecked,
+  selectIsPermissionGranted,
+  type PermissionStatuses,
+} from './permissionsSlice';
+import { PERMISSION_KINDS, type PermissionKind } from '../../ports/permissions';
+import { logError } from '../../utils/logError';
+import type { AppThunk } from '../types';
+
+export function refreshPermissions(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports }) => {
+    const statuses: PermissionStatuses = {};
+    await Promise.all(
+      PERMISSION_KINDS.map(async (kind) => {
+        const handler = ports.permissions.handlers[kind];
+        if (handler) {
+          // A permission that cannot be checked must not read as granted.
+          statuses[kind] = await handler.getStatus().catch(() => 'denied' as const);
+        }
+      }),
+    );
+    dispatch(permissionsChecked(statuses));
+  };
+}
+
+/**
+ * Resolves to whether the permission is granted now. One that is granted on a settings page
+ * resolves to false, and its status is refreshed when the app returns to the foreground.
+ */
+export function requestPermission(kind: PermissionKind): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { ports }) => {
+    const handler = ports.permissions.handlers[kind];
+    try {
+      const status = await handler?.getStatus();
+      if (status === 'blocked') {
+        await ports.permissions.openAppSettings();
+      } else if (status === 'denied') {
+        await handler?.requestAccess();
+      }
+    } catch (error) {
+      logError(error);
+    }
+    await dispatch(refreshPermissions());
+    return selectIsPermissionGranted(getState(), kind);
+  };
+}

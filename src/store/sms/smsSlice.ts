@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const smsSlice = createSlice({ name: 'sms', initialState: {}, reducers: {} });

@@ -1,0 +1,1 @@
+export const spamEventSchemas = [] as const;

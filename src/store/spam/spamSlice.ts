@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const spamSlice = createSlice({ name: 'spam', initialState: {}, reducers: {} });
