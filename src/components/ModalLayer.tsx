@@ -1,10 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
-  BackHandler,
   KeyboardAvoidingView,
-  Platform,
   Pressable,
   type StyleProp,
   StyleSheet,
@@ -15,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useModalRegistration } from './ModalHost';
 import { useAnimatedNumber } from '../hooks/useAnimatedNumber';
+import { useBackHandler } from '../hooks/useBackHandler';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Palette } from '../theme/palette';
 import { spacing } from '../theme/spacing';
@@ -48,19 +47,7 @@ export default function ModalLayer({
 
   useModalRegistration();
 
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-
-  // The newest listener runs first. Subscribing once keeps layers in the order that they opened.
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackHandler(onDismiss);
 
   return (
     <Animated.View

@@ -1,0 +1,3 @@
+export default function AppLockRow(): null {
+  return null;
+}

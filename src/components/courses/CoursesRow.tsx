@@ -1,0 +1,3 @@
+export default function CoursesRow(): null {
+  return null;
+}

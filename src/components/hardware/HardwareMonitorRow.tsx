@@ -1,0 +1,3 @@
+export default function HardwareMonitorRow(): null {
+  return null;
+}

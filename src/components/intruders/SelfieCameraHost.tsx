@@ -1,0 +1,3 @@
+export default function SelfieCameraHost(): null {
+  return null;
+}

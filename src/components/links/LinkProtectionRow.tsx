@@ -1,0 +1,3 @@
+export default function LinkProtectionRow(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function TrustedContactsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function ScamCheckRow(): null {
+  return null;
+}

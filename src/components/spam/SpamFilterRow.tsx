@@ -1,0 +1,3 @@
+export default function SpamFilterRow(): null {
+  return null;
+}

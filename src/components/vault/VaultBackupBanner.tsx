@@ -1,0 +1,3 @@
+export default function VaultBackupBanner(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function VaultRow(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from './useAppStore';
+import { useRemainingSeconds } from './useRemainingSeconds';
+import { getRemainingLockoutMs } from '../services/credential/lockout';
+import { selectIsAlarmSounding } from '../store/alarms/alarmSelectors';
+import { selectFailureRecords, type AttemptCounter } from '../store/attempts/attemptsSlice';
+
+/** Returns the running "Try again in 0:30" text while `counter` is locked out; otherwise null. */
+export function useLockoutMessage(counter: AttemptCounter): string | null {
+  const { t } = useTranslation();
+  const record = useAppSelector(selectFailureRecords)[counter];
+  const isAlarmSounding = useAppSelector(selectIsAlarmSounding);
+  const seconds = useRemainingSeconds((now) => getRemainingLockoutMs(record, now, isAlarmSounding));
+  if (seconds === 0) {
+    return null;
+  }
+  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return t('credential.lockedOut', { time });
+}

@@ -1,0 +1,3 @@
+export default function LockOverlayScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function LinkWarningScreen(): null {
+  return null;
+}
