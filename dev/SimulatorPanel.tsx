@@ -1,0 +1,45 @@
+import { useEffect, useReducer, type ReactElement } from 'react';
+
+import { DEMO_PIN } from './demoPin';
+import { PREVIEW_FEATURES } from './previewFeatures';
+import SimulatorInput from './SimulatorInput';
+import type { FakeDevice } from '../test/fakes/fakeDevice';
+
+type Props = { device: FakeDevice; onRestartApp: () => void };
+
+const REFRESH_INTERVAL_MS = 250;
+
+export default function SimulatorPanel({ device, onRestartApp }: Props): ReactElement {
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => {
+    const intervalId = setInterval(requestRender, REFRESH_INTERVAL_MS);
+    return () => clearInterval(intervalId);
+  }, []);
+  const sections = PREVIEW_FEATURES.flatMap(
+    (feature) => feature.getSimulatorSections?.(device) ?? [],
+  );
+
+  return (
+    <div onChange={requestRender}>
+      <h1>Phone simulator</h1>
+      <p>
+        <a href="/">Fresh install</a> · <a href="/?data=demo">Demo data</a> (PIN {DEMO_PIN}) ·{' '}
+        <a href="/?data=demo&platform=ios">Demo data on iOS</a>
+      </p>
+      <p>
+        <button onClick={onRestartApp}>Restart the app’s process</button>
+      </p>
+      {sections.map(({ title, status, controls }) => (
+        <section key={title} aria-label={title}>
+          <h2>{title}</h2>
+          {status && <p>{status}</p>}
+          <div className="controls">
+            {controls.map((control) => (
+              <SimulatorInput key={control.label} control={control} />
+            ))}
+          </div>
+        </section>
+      ))}
+    </div>
+  );
+}

@@ -1,0 +1,3 @@
+import type { PreviewFeature } from '../previewFeature';
+
+export const spamPreview: PreviewFeature = {};

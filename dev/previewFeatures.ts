@@ -1,0 +1,26 @@
+import { appLockPreview } from './features/appLockPreview';
+import { batteryPreview } from './features/batteryPreview';
+import { corePreview } from './features/corePreview';
+import { coursePreview } from './features/coursePreview';
+import { hardwarePreview } from './features/hardwarePreview';
+import { intruderPreview } from './features/intruderPreview';
+import { linkPreview } from './features/linkPreview';
+import { scanPreview } from './features/scanPreview';
+import { smsPreview } from './features/smsPreview';
+import { spamPreview } from './features/spamPreview';
+import { vaultPreview } from './features/vaultPreview';
+import type { PreviewFeature } from './previewFeature';
+
+export const PREVIEW_FEATURES: PreviewFeature[] = [
+  corePreview,
+  intruderPreview,
+  smsPreview,
+  vaultPreview,
+  scanPreview,
+  appLockPreview,
+  hardwarePreview,
+  linkPreview,
+  spamPreview,
+  batteryPreview,
+  coursePreview,
+];
