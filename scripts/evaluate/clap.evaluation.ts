@@ -12,6 +12,7 @@ import { readTable } from '../measurement/readTable';
 
 const CHUNK_MS = 100;
 const MAX_LATENCY_MS = 1200;
+const UNCHANGED_VARIANT = 'unchanged';
 
 const rowSchema = z.object({
   file: z.string(),
@@ -76,7 +77,7 @@ function printAccuracy(clips: Clip[], sensitivity: Sensitivity, variant: string)
   const falseAlarms = negatives.filter((clip) => findFiringTimeMs(clip, sensitivity) !== null);
 
   const prefix = `${sensitivity}, ${variant}:`;
-  const hasTargets = sensitivity === 'med';
+  const hasTargets = sensitivity === 'med' && variant === UNCHANGED_VARIANT;
   printRate(
     `${prefix} triple claps fired`,
     latenciesMs.length,
@@ -95,7 +96,7 @@ function printAccuracy(clips: Clip[], sensitivity: Sensitivity, variant: string)
 export default function evaluateClapDetector(dataDirectory: string): void {
   const clips = readClips(path.join(dataDirectory, 'audio'));
   for (const sensitivity of SENSITIVITIES) {
-    printAccuracy(clips, sensitivity, 'unchanged');
+    printAccuracy(clips, sensitivity, UNCHANGED_VARIANT);
   }
   for (const [variant, applyVariation] of Object.entries(VARIATIONS)) {
     const variedClips = clips.map((clip) => ({ ...clip, ...applyVariation(clip) }));

@@ -12,7 +12,7 @@ export interface ClapDetectorOptions {
 }
 
 export interface ClapDetector {
-  /** Accepts mono PCM in chunks of any size. Returns true once, about 0.8 s after a third clap. */
+  /** Accepts mono PCM in chunks of any size. Returns true once, about 0.9 s after a third clap. */
   processSamples(samples: Int16Array): boolean;
   /** The loudest frame of the last chunk in dB above ambient, divided by the threshold; at least 0. */
   getLevelRatio(): number;

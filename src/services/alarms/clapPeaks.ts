@@ -6,11 +6,12 @@ const CLAP_FRAME_COUNT = 80 / FRAME_MS;
 const ATTACK_FRAME_COUNT = 2;
 /** A single frame of noise is erratic, so decay and spectrum are averaged. */
 const AVERAGED_FRAME_COUNT = 3;
-const CONTEXT_FRAME_COUNT = CLAP_FRAME_COUNT + ATTACK_FRAME_COUNT;
-const WINDOW_LENGTH = 2 * CONTEXT_FRAME_COUNT + 1;
+const LOOKBEHIND_FRAME_COUNT = CLAP_FRAME_COUNT + ATTACK_FRAME_COUNT;
+const LOOKAHEAD_FRAME_COUNT = 2 * CLAP_FRAME_COUNT + AVERAGED_FRAME_COUNT - 1;
+const WINDOW_LENGTH = LOOKBEHIND_FRAME_COUNT + 1 + LOOKAHEAD_FRAME_COUNT;
 
 /** A peak is reported this long after it occurred. */
-export const PEAK_DELAY_MS = CONTEXT_FRAME_COUNT * FRAME_MS;
+export const PEAK_DELAY_MS = LOOKAHEAD_FRAME_COUNT * FRAME_MS;
 
 /** Steady noise and echo fluctuate by less than this; a larger rise is a new sound. */
 const FLUCTUATION_DB = 6;
@@ -24,6 +25,8 @@ const SUFFICIENT_ATTACK_DB = 20;
 const MAX_REFLECTION_GAIN_DB = 9;
 /** The echo of a room with a reverberation time of 1.6 s loses this much in 80 ms. */
 const MIN_DECAY_DB = 3;
+/** A sound that holds for 80 ms and then loses more than this was switched off; no echo does so. */
+const MAX_LATE_DECAY_DB = 12;
 /** A sound this far below the peak is background, not a second impact. */
 const BACKGROUND_DB = 20;
 /** How far below the total a clap's energy lies in each filter. Cupped hands come closest. */
@@ -41,23 +44,23 @@ export function createPeakFinder(): (frame: Frame) => Peak | null {
   const powers = new Float64Array(WINDOW_LENGTH);
   const bandPowers = new Float64Array(WINDOW_LENGTH);
   const bassPowers = new Float64Array(WINDOW_LENGTH);
-  // Every offset below is in frames, relative to this frame in the middle of the ring buffers.
-  let centreIndex = -CONTEXT_FRAME_COUNT - 1;
+  // Every offset below is in frames, relative to the frame that is being judged.
+  let peakIndex = -LOOKAHEAD_FRAME_COUNT - 1;
 
   function getLevelDb(source: Float64Array, firstOffset: number, frameCount = 1): number {
     let sum = 0;
     for (let offset = firstOffset; offset < firstOffset + frameCount; offset += 1) {
-      sum += source[(centreIndex + offset) % WINDOW_LENGTH]!;
+      sum += source[(peakIndex + offset) % WINDOW_LENGTH]!;
     }
     return toDecibels(sum / frameCount);
   }
 
   function isLocalMaximum(): boolean {
-    const power = powers[centreIndex % WINDOW_LENGTH]!;
+    const power = powers[peakIndex % WINDOW_LENGTH]!;
     for (let distance = 1; distance <= CLAP_FRAME_COUNT; distance += 1) {
       if (
-        powers[(centreIndex - distance) % WINDOW_LENGTH]! >= power ||
-        powers[(centreIndex + distance) % WINDOW_LENGTH]! > power
+        powers[(peakIndex - distance) % WINDOW_LENGTH]! >= power ||
+        powers[(peakIndex + distance) % WINDOW_LENGTH]! > power
       ) {
         return false;
       }
@@ -95,9 +98,20 @@ export function createPeakFinder(): (frame: Frame) => Peak | null {
     return attackDb >= Math.min(requiredDb, SUFFICIENT_ATTACK_DB);
   }
 
+  /** Dense reflections or clipping can hide the first 80 ms of the decay, but not the next 80. */
+  function hasImpactDecay(peakDb: number, onsetOffset: number): boolean {
+    const getDecayDb = (frameCount: number): number =>
+      peakDb - getLevelDb(powers, onsetOffset + frameCount, AVERAGED_FRAME_COUNT);
+    if (getDecayDb(CLAP_FRAME_COUNT) >= MIN_DECAY_DB) {
+      return true;
+    }
+    const lateDecayDb = getDecayDb(2 * CLAP_FRAME_COUNT);
+    return lateDecayDb >= MIN_DECAY_DB && lateDecayDb <= MAX_LATE_DECAY_DB;
+  }
+
   /** An echo only fades, whereas a key, a switch or a latch strikes again. */
   function hasSecondImpact(peakDb: number): boolean {
-    for (let offset = ATTACK_FRAME_COUNT + 1; offset < CONTEXT_FRAME_COUNT; offset += 1) {
+    for (let offset = ATTACK_FRAME_COUNT + 1; offset <= CLAP_FRAME_COUNT; offset += 1) {
       const levelDb = getLevelDb(powers, offset, ATTACK_FRAME_COUNT);
       const previousDb = getLevelDb(powers, offset - ATTACK_FRAME_COUNT, ATTACK_FRAME_COUNT);
       if (levelDb > previousDb + FLUCTUATION_DB && levelDb > peakDb - BACKGROUND_DB) {
@@ -117,24 +131,22 @@ export function createPeakFinder(): (frame: Frame) => Peak | null {
   function measurePeak(): Peak {
     const levelDb = getLevelDb(powers, 0);
     const { offset: onsetOffset, attackDb } = findOnset(levelDb);
-    const decayDb =
-      levelDb - getLevelDb(powers, onsetOffset + CLAP_FRAME_COUNT, AVERAGED_FRAME_COUNT);
     const hasClapShape =
       isFastAttack(attackDb) &&
-      decayDb >= MIN_DECAY_DB &&
+      hasImpactDecay(levelDb, onsetOffset) &&
       hasClapSpectrum() &&
       !hasSecondImpact(levelDb);
     return { levelDb, hasClapShape };
   }
 
   return ({ power, bandPower, bassPower }) => {
-    centreIndex += 1;
-    const writeIndex = (centreIndex + CONTEXT_FRAME_COUNT) % WINDOW_LENGTH;
+    peakIndex += 1;
+    const writeIndex = (peakIndex + LOOKAHEAD_FRAME_COUNT) % WINDOW_LENGTH;
     powers[writeIndex] = power;
     bandPowers[writeIndex] = bandPower;
     bassPowers[writeIndex] = bassPower;
     const isPeak =
-      centreIndex >= CONTEXT_FRAME_COUNT && isLocalMaximum() && getRiseDb(powers) > FLUCTUATION_DB;
+      peakIndex >= LOOKBEHIND_FRAME_COUNT && isLocalMaximum() && getRiseDb(powers) > FLUCTUATION_DB;
     return isPeak ? measurePeak() : null;
   };
 }

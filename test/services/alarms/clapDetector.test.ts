@@ -107,6 +107,7 @@ describe('a clap', () => {
   it.each([
     ['has an echo of 0.7 s', { decayMs: 100 }],
     ['clips the microphone', { amplitude: 200_000 }],
+    ['clips the microphone with its echo too', { amplitude: 150_000, decayMs: 100 }],
     ['lasts 60 ms', { sustainMs: 60, decayMs: 1 }],
   ])('counts when it %s', (_, shape) => {
     expect(createDetector().processSamples(mixBursts(createBursts(EVEN_ONSETS_MS, shape)))).toBe(
