@@ -63,8 +63,8 @@ const SOUNDS: Record<string, Sound> = {
     durationSeconds: 1,
     // A striker at 16 Hz on a gong with two inharmonic partials.
     notes: repeatNotes(16, 1 / 16, [
-      { ...createTone(0, 1 / 16, 2080), getGain: (progress) => Math.exp(-0.9 * progress) },
-      { ...createTone(0, 1 / 16, 3312), getGain: (progress) => 0.3 * Math.exp(-progress) },
+      { ...createTone(0, 1 / 16, 2080), getGain: (progress) => Math.exp(-0.6 * progress) },
+      { ...createTone(0, 1 / 16, 3312), getGain: (progress) => 0.2 * Math.exp(-progress) },
     ]),
   },
   lapwing: {
