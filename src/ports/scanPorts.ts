@@ -1,3 +1,8 @@
+import type { PackageInventory } from './packageInventory';
+import type { BundledSignatures, SignatureSource } from './signatures';
+
 export interface ScanPorts {
-  packageInventory: object | null;
+  bundledSignatures: BundledSignatures;
+  packageInventory: PackageInventory | null;
+  signatureSource: SignatureSource;
 }

@@ -1,6 +1,26 @@
+import { createPackageInventory } from './packageInventory';
+import { createRuntimePermissionHandler } from './permissionHandlers';
+import { getSharedEventQueue } from './sharedEventQueue';
+import { getPackagesBinding } from '../../../modules/lapwing/src/packages';
+import { getPermissionsBinding } from '../../../modules/lapwing/src/permissions';
 import type { CorePorts } from '../../ports/corePorts';
 import type { ScanPorts } from '../../ports/scanPorts';
+import { bundledSignatures, signatureSource } from '../common/signatures';
 
-export const createAndroidScanPorts: (core: CorePorts) => ScanPorts = () => ({
-  packageInventory: null,
-});
+/** From Android 12, a request for precise location must include the approximate one. */
+const LOCATION_PERMISSIONS = [
+  'android.permission.ACCESS_FINE_LOCATION',
+  'android.permission.ACCESS_COARSE_LOCATION',
+];
+
+export function createAndroidScanPorts(core: CorePorts): ScanPorts {
+  core.permissions.handlers.location = createRuntimePermissionHandler(
+    getPermissionsBinding(),
+    LOCATION_PERMISSIONS,
+  );
+  return {
+    bundledSignatures,
+    packageInventory: createPackageInventory(getPackagesBinding(), getSharedEventQueue()),
+    signatureSource,
+  };
+}
