@@ -6,6 +6,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The library's own Jest double runs worklets on the JavaScript thread.
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
 // FlashList renders no rows until it has measured itself. Its jestSetup.js supplies sizes through
 // this module, but in 2.0.2 it also replaces FlashList with an export that does not exist.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
