@@ -1,1 +1,7 @@
-export type IntruderPorts = Record<never, never>;
+import type { DeviceAdmin } from './deviceAdmin';
+import type { FileSharing } from './fileSharing';
+
+export interface IntruderPorts {
+  deviceAdmin: DeviceAdmin | null;
+  fileSharing: FileSharing;
+}

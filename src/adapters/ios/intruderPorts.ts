@@ -1,4 +1,10 @@
+import * as Sharing from 'expo-sharing';
+
 import type { CorePorts } from '../../ports/corePorts';
 import type { IntruderPorts } from '../../ports/intruderPorts';
+import { createFileSharing } from '../common/fileSharing';
 
-export const createIosIntruderPorts: (core: CorePorts) => IntruderPorts = () => ({});
+export const createIosIntruderPorts: (core: CorePorts) => IntruderPorts = () => ({
+  deviceAdmin: null,
+  fileSharing: createFileSharing(Sharing),
+});
