@@ -10,7 +10,7 @@ import type { Tone } from '../theme/palette';
 import { radius, spacing } from '../theme/spacing';
 
 type Props = {
-  /** Drawn on a tile inside rings. */
+  /** Drawn on a tile inside rings. Left out on a short screen, where the content needs the room. */
   icon?: IconName;
   /** Shown in place of an icon. */
   illustration?: ReactNode;
@@ -20,7 +20,9 @@ type Props = {
 };
 
 const MAX_RINGS_SIZE = 220;
-const RINGS_WINDOW_HEIGHT_RATIO = 0.27;
+const TILE_SIZE = 82;
+/** The height in dp that a header, the texts, one card and two buttons need. */
+const RESERVED_HEIGHT = 560;
 
 export default function Hero({
   icon,
@@ -31,14 +33,14 @@ export default function Hero({
 }: Props): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
-  const ringsSize = Math.min(MAX_RINGS_SIZE, height * RINGS_WINDOW_HEIGHT_RATIO);
+  const ringsSize = Math.min(MAX_RINGS_SIZE, height - RESERVED_HEIGHT);
   const tileColors =
     tone === 'neutral' ? { tint: palette.primary, text: palette.onPrimary } : palette.tones[tone];
 
   return (
     <View style={[styles.hero, illustration ? styles.withIllustration : styles.withIcon]}>
       {illustration}
-      {icon && !illustration && (
+      {icon && !illustration && ringsSize >= TILE_SIZE && (
         <Rings size={ringsSize} tone={tone}>
           <View style={[styles.tile, { backgroundColor: tileColors.tint }]}>
             <Icon name={icon} size={40} color={tileColors.text} />
@@ -64,8 +66,8 @@ const styles = StyleSheet.create({
   withIllustration: { gap: spacing.extraLarge, paddingTop: 10 },
   withIcon: { gap: spacing.medium, paddingTop: 26 },
   tile: {
-    width: 82,
-    height: 82,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.sheet,
