@@ -1,3 +1,7 @@
+import type { SmsGateway } from './smsGateway';
+import type { TextSharing } from './textSharing';
+
 export interface SmsPorts {
-  smsGateway: object | null;
+  smsGateway: SmsGateway | null;
+  textSharing: TextSharing;
 }

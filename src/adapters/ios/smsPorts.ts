@@ -1,4 +1,10 @@
+import { Share } from 'react-native';
+
 import type { CorePorts } from '../../ports/corePorts';
 import type { SmsPorts } from '../../ports/smsPorts';
+import { createTextSharing } from '../common/textSharing';
 
-export const createIosSmsPorts: (core: CorePorts) => SmsPorts = () => ({ smsGateway: null });
+/** iOS lets no app read incoming texts. */
+export function createIosSmsPorts(_core: CorePorts): SmsPorts {
+  return { smsGateway: null, textSharing: createTextSharing(Share) };
+}

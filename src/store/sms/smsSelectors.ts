@@ -1,0 +1,45 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { PassphraseEntryStatus, StoredSms } from './smsSlice';
+import type { FailureTime } from '../../services/sms/senderLockout';
+import type { TrustedContact } from '../../services/sms/trustedContact';
+import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
+import { selectIsSliceUnreadable } from '../persistence/persistenceSlice';
+import type { RootState } from '../types';
+
+const NO_FAILURES: readonly FailureTime[] = [];
+
+/** `absent`: the owner has never set one. */
+export type PassphraseStatus = PassphraseEntryStatus | 'lost';
+
+export function selectStoredSms({ sms }: RootState): StoredSms {
+  const { contacts, failuresByContactId, wasPassphraseSet } = sms;
+  return { contacts, failuresByContactId, wasPassphraseSet };
+}
+
+export function selectTrustedContacts(state: RootState): TrustedContact[] {
+  return state.sms.contacts;
+}
+
+/** Returns the contacts' numbers in E.164 form. */
+export const selectTrustedNumbers = createSelector([selectTrustedContacts], (contacts) =>
+  contacts.map(({ phoneE164 }) => phoneE164),
+);
+
+export function selectAreContactsUnreadable(state: RootState): boolean {
+  return selectIsSliceUnreadable(state, 'sms');
+}
+
+export function selectContactFailures(state: RootState, contactId: string): readonly FailureTime[] {
+  return state.sms.failuresByContactId[contactId] ?? NO_FAILURES;
+}
+
+export function selectPassphraseStatus({ sms }: RootState): PassphraseStatus {
+  const isLost = sms.passphraseEntryStatus === 'absent' && sms.wasPassphraseSet;
+  return isLost ? 'lost' : sms.passphraseEntryStatus;
+}
+
+export function selectAreCommandsSetUp(state: RootState): boolean {
+  const { contacts, wasPassphraseSet } = state.sms;
+  return contacts.length > 0 && wasPassphraseSet && selectIsPermissionGranted(state, 'sms');
+}
