@@ -108,6 +108,7 @@ const config: ExpoConfig = {
     './plugins/withAlarmSounds.ts',
     './plugins/withBackupExclusion.ts',
     './plugins/withConfigChanges.ts',
+    './plugins/withFeedCheck.ts',
     './plugins/withOfflineRelease.ts',
   ],
 };

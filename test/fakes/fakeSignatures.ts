@@ -41,14 +41,11 @@ export const FAKE_SIGNATURES: Signature[] = [
   createSignature({ ...SPYWARE, kind: 'domain', value: FAKE_THREATS.spywareDomain }),
   createSignature({ ...PHISHING, kind: 'urlPattern', value: FAKE_THREATS.urlPattern }),
   createCombination(
-    'SMS and accessibility',
+    'smsAndAccessibility',
     'READ_SMS|RECEIVE_SMS|SEND_SMS+BIND_ACCESSIBILITY_SERVICE',
   ),
-  createCombination('Device admin and overlay', 'BIND_DEVICE_ADMIN+SYSTEM_ALERT_WINDOW'),
-  createCombination(
-    'Camera, microphone and boot start',
-    'CAMERA+RECORD_AUDIO+RECEIVE_BOOT_COMPLETED',
-  ),
+  createCombination('deviceAdminAndOverlay', 'BIND_DEVICE_ADMIN+SYSTEM_ALERT_WINDOW'),
+  createCombination('recordingAndBootStart', 'CAMERA+RECORD_AUDIO+RECEIVE_BOOT_COMPLETED'),
 ];
 
 export class FakeBundledSignatures implements BundledSignatures {

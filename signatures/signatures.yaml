@@ -1,0 +1,58 @@
+# The date of the last change to this directory. A build with feeds uses their download date.
+listVersion: 20270108
+
+entries:
+  - name: smsAndAccessibility
+    kind: permissionCombo
+    category: permissions
+    severity: 1
+    values: [READ_SMS|RECEIVE_SMS|SEND_SMS+BIND_ACCESSIBILITY_SERVICE]
+  - name: deviceAdminAndOverlay
+    kind: permissionCombo
+    category: permissions
+    severity: 1
+    values: [BIND_DEVICE_ADMIN+SYSTEM_ALERT_WINDOW]
+  - name: recordingAndBootStart
+    kind: permissionCombo
+    category: permissions
+    severity: 1
+    values: [CAMERA+RECORD_AUDIO+RECEIVE_BOOT_COMPLETED]
+
+  # These directories hold tokens for certificate authorities, never pages for people.
+  - name: Page in a certificate validation directory
+    kind: urlPattern
+    category: phishing
+    severity: 3
+    values: [/.well-known/acme-challenge/, /.well-known/pki-validation/]
+    report: https://www.netcraft.com/blog/the-hidden-well-known-phishing-sites/
+
+  - name: A-Spy
+    kind: package
+    category: stalkerware
+    severity: 3
+    values: [com.sec.android.sipibuz]
+    report: https://github.com/AssoEchap/stalkerware-indicators/pull/113
+  - name: CallSMSTracker
+    kind: package
+    category: stalkerware
+    severity: 3
+    values: [com.gcm_call_sms_tracker.updated]
+    report: https://github.com/AssoEchap/stalkerware-indicators/issues/20
+  - name: Cerberus
+    kind: package
+    category: monitoring
+    severity: 2
+    values: [com.lsdroid.cerberus.enterprise, com.lsdroid.lsp]
+    report: https://github.com/AssoEchap/stalkerware-indicators/pull/142
+  - name: iKeyMonitor
+    kind: package
+    category: stalkerware
+    severity: 3
+    values: [com.android.internet.a20251031, com.sec.android.internet.im.service.im20210815]
+    report: https://github.com/sebdraven/stalkerwares_analyses/blob/5f8f7ac0de8356aab1e97ab49243c4a2a000b042/ikeymonitor/ikeymonitor_v19.1_delta.md
+  - name: Snoopza
+    kind: package
+    category: stalkerware
+    severity: 3
+    values: [com.android.core.mngp]
+    report: https://github.com/AssoEchap/stalkerware-indicators/issues/6
