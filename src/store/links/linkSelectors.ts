@@ -1,5 +1,26 @@
+import {
+  selectIsLinkProtectionSupported,
+  selectLinkSettings,
+  selectLinkWarning,
+} from './linksSlice';
+import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import type { RootState } from '../types';
 
-export const selectHasLinkWarning: (state: RootState) => boolean = () => false;
+/** `notWorking`: the toggle is on, but the accessibility service is not connected. */
+export type LinkProtectionStatus = 'on' | 'off' | 'notWorking';
 
-export const selectIsLinkProtectionOff: (state: RootState) => boolean = () => false;
+export function selectLinkProtectionStatus(state: RootState): LinkProtectionStatus {
+  if (!selectLinkSettings(state).isEnabled) {
+    return 'off';
+  }
+  return selectIsPermissionGranted(state, 'accessibility') ? 'on' : 'notWorking';
+}
+
+export function selectHasLinkWarning(state: RootState): boolean {
+  return selectLinkWarning(state) !== null;
+}
+
+/** False on a platform without link protection, so that its score loses nothing. */
+export function selectIsLinkProtectionOff(state: RootState): boolean {
+  return selectIsLinkProtectionSupported(state) && selectLinkProtectionStatus(state) !== 'on';
+}

@@ -1,0 +1,155 @@
+import { parse } from 'tldts';
+
+import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
+import type { Imitation } from './linkThreat';
+import { LURE_WORD_PATTERN, splitWords } from './lureWords';
+import { findDifference, isSingleEdit, isTransposition } from './textDifference';
+import type { WebAddress } from './webAddress';
+
+const MIN_LOOKALIKE_LENGTH = 5;
+/** From this length, a suffix or a repeated or transposed letter seldom gives an unrelated name. */
+const MIN_LONG_NAME_LENGTH = 6;
+/** Any other single edit of a shorter name often does. */
+const MIN_SINGLE_EDIT_LENGTH = 9;
+/** Cheap endings, free app hosting and dynamic DNS, which the listed brands do not trade under. */
+const HIGH_RISK_SUFFIXES = new Set(
+  splitWords(`
+    bond buzz cf cfd click cyou ga gq icu ml monster quest rest sbs tk top vip xin xyz
+    ddns.net duckdns.org dynv6.net firebaseapp.com hopto.org netlify.app pages.dev vercel.app
+    web.app webflow.io workers.dev
+  `),
+);
+/** Registries that check who registers, such as `gov.uk`, `edu` and `bank.in`. */
+const RESTRICTED_SUFFIX = /^(?:gov|gob|gouv|edu|mil|bank)(?:\.|$)|^(?:ac|go)\./;
+const COUNTRY_CODE = /^[a-z]{2}$/;
+const MAX_SUFFIX_LENGTH = 3;
+const MAX_USER_INFO_WORD_COUNT = 8;
+const WORD_SEPARATOR = /[-_\d]+/;
+
+const brandsByName = new Map([...BRANDS].reverse().map((brand) => [brand.name, brand]));
+const brandsByFoldedName = new Map(
+  [...brandsByName.values()].map((brand) => [brand.foldedName, brand]),
+);
+const longBrandsByInitial = new Map<string, Brand[]>();
+
+/** Returns the brands with a long, distinctive name that has the first letter of `word`. */
+function findLongBrands(word: string): Brand[] {
+  const initial = word.charAt(0);
+  const brands =
+    longBrandsByInitial.get(initial) ??
+    BRANDS.filter(
+      ({ isDistinctive, name }) =>
+        isDistinctive && name.length >= MIN_LONG_NAME_LENGTH && name[0] === initial,
+    );
+  longBrandsByInitial.set(initial, brands);
+  return brands;
+}
+
+function isTypoOf(word: string, name: string): boolean {
+  if (Math.abs(word.length - name.length) > 1) {
+    return false;
+  }
+  const difference = findDifference(word, name);
+  const { index, added, removed } = difference;
+  const isRepetition = added + removed === name[index - 1];
+  // A different last letter is usually a plural or a translation.
+  const isInnerEdit = isSingleEdit(difference) && index < name.length - 1;
+  return (
+    isTransposition(difference) ||
+    isRepetition ||
+    (isInnerEdit && name.length >= MIN_SINGLE_EDIT_LENGTH)
+  );
+}
+
+function findMisspelledBrand(word: string): Brand | undefined {
+  if (word.length < MIN_LOOKALIKE_LENGTH || brandsByName.has(word)) {
+    return undefined;
+  }
+  return (
+    brandsByFoldedName.get(foldAsciiLookalikes(word)) ??
+    findLongBrands(word).find(({ name }) => isTypoOf(word, name))
+  );
+}
+
+/** Finds `paypa1.com` and `netfliix.example.com`, and marks the characters that differ. */
+function findMisspelling(host: string, labels: string[]): Imitation | null {
+  for (const word of labels.flatMap((label) => label.split('-'))) {
+    const brand = findMisspelledBrand(word);
+    if (brand !== undefined) {
+      const { index, added } = findDifference(word, brand.name);
+      const startIndex = host.indexOf(word) + index;
+      const markedIndexes = Array.from(added, (_, offset) => startIndex + offset);
+      return { imitatedDomain: brand.domain, markedIndexes };
+    }
+  }
+  return null;
+}
+
+/** Returns the brands whose name is a word of `label`, or, if long, starts one. */
+function findNamedBrands(label: string): Brand[] {
+  const words = label.split(WORD_SEPARATOR);
+  const joinedWords = label
+    .split(LURE_WORD_PATTERN)
+    .flatMap((phrase) => [...phrase.split(WORD_SEPARATOR), phrase.replace(/-/g, '')])
+    // A short name after a lure word is more often a suffix, as in `accounting`.
+    .filter((word) => word.length > MAX_SUFFIX_LENGTH || label.startsWith(word));
+  return [...words, ...joinedWords].flatMap(
+    (word) =>
+      brandsByName.get(word) ?? findLongBrands(word).filter(({ name }) => word.startsWith(name)),
+  );
+}
+
+/** Finds `paypal.com.example.net`, `amazon.co.jp.example.net` and `paypal-com.net`. */
+function containsAddress(labels: string[], { domain, name, isDistinctive }: Brand): boolean {
+  const text = `-${labels.join('-')}-`;
+  const addresses = isDistinctive ? [domain, `${name}.co`, `${name}.com`] : [domain];
+  return addresses.some((address) => text.includes(`-${address.replace(/\./g, '-')}-`));
+}
+
+/** A brand's name alone proves nothing: fans, resellers and suppliers use it too. */
+function findMisusedBrand(labels: string[], isRiskySite: boolean): Brand | undefined {
+  return labels.flatMap((label) =>
+    findNamedBrands(label).filter(
+      (brand) =>
+        LURE_WORD_PATTERN.test(label.replace(brand.name, '-')) ||
+        (brand.isDistinctive && isRiskySite) ||
+        containsAddress(labels, brand),
+    ),
+  )[0];
+}
+
+/** Finds an imitation of a listed brand that needs no character outside ASCII. */
+export function findBrandImitation(host: string): Imitation | null {
+  const { publicSuffix, domainWithoutSuffix, isPrivate, isIcann } = parse(host, {
+    allowPrivateDomains: true,
+    extractHostname: false,
+  });
+  if (publicSuffix === null || domainWithoutSuffix === null || isGenuineHost(host)) {
+    return null;
+  }
+  // Brands own their name in more countries than a list can hold, as with `amazon.ie`.
+  const isNationalSite =
+    brandsByName.has(domainWithoutSuffix.replace(/-/g, '')) &&
+    !isPrivate &&
+    (COUNTRY_CODE.test(publicSuffix) || !HIGH_RISK_SUFFIXES.has(publicSuffix));
+  if (isNationalSite || (isIcann && RESTRICTED_SUFFIX.test(publicSuffix))) {
+    return null;
+  }
+  const labels = host.slice(0, -publicSuffix.length - 1).split('.');
+  const isRiskySite =
+    HIGH_RISK_SUFFIXES.has(publicSuffix) || LURE_WORD_PATTERN.test(domainWithoutSuffix);
+  const brand = findMisusedBrand(labels, isRiskySite);
+  return brand === undefined
+    ? findMisspelling(host, labels)
+    : { imitatedDomain: brand.domain, markedIndexes: [] };
+}
+
+/** Finds `https://paypal.com@example.net`, where the brand's domain is only a user name. */
+export function findBrandInUserInfo({ userInfo, host }: WebAddress): Imitation | null {
+  if (!userInfo.includes('.') || isGenuineHost(host)) {
+    return null;
+  }
+  const labels = userInfo.toLowerCase().split(/[^a-z\d]+/, MAX_USER_INFO_WORD_COUNT);
+  const brand = BRANDS.find((candidate) => containsAddress(labels, candidate));
+  return brand === undefined ? null : { imitatedDomain: brand.domain, markedIndexes: [] };
+}

@@ -1,0 +1,4 @@
+export { parseAllowlistEntry } from './allowlist';
+export { decodeHost } from './host';
+export { createLinkObserver } from './linkObserver';
+export { createUrlChecker } from './urlChecker';
