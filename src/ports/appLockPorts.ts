@@ -1,3 +1,5 @@
+import type { WindowMonitor } from './windowMonitor';
+
 export interface AppLockPorts {
-  windowMonitor: object | null;
+  windowMonitor: WindowMonitor | null;
 }

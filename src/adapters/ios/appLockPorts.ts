@@ -1,6 +1,7 @@
 import type { AppLockPorts } from '../../ports/appLockPorts';
 import type { CorePorts } from '../../ports/corePorts';
 
-export const createIosAppLockPorts: (core: CorePorts) => AppLockPorts = () => ({
-  windowMonitor: null,
-});
+/** iOS tells no app which other app is on screen. */
+export function createIosAppLockPorts(_core: CorePorts): AppLockPorts {
+  return { windowMonitor: null };
+}
