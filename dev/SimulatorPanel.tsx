@@ -24,7 +24,7 @@ export default function SimulatorPanel({ device, onRestartApp }: Props): ReactEl
       <h1>Phone simulator</h1>
       <p>
         <a href="/">Fresh install</a> · <a href="/?data=demo">Demo data</a> (PIN {DEMO_PIN}) ·{' '}
-        <a href="/?data=demo&platform=ios">Demo data on iOS</a>
+        <a href="/?data=demo&os=ios">Demo data on iOS</a>
       </p>
       <p>
         <button onClick={onRestartApp}>Restart the app’s process</button>

@@ -16,12 +16,12 @@ const TICK_INTERVAL_MS = 100;
 interface PhoneOptions {
   appElement: HTMLElement;
   simulatorElement: HTMLElement;
-  /** `data=demo` installs the demo data; `platform=ios` leaves out the ports that iOS lacks. */
+  /** `data=demo` installs the demo data; `os=ios` leaves out the ports that iOS lacks. */
   parameters: URLSearchParams;
 }
 
 async function createPreviewDevice(parameters: URLSearchParams): Promise<FakeDevice> {
-  const platform = parameters.get('platform') === 'ios' ? 'ios' : 'android';
+  const platform = parameters.get('os') === 'ios' ? 'ios' : 'android';
   const device = createFakeDevice(createWebCryptography(), platform);
   device.clock.wallTimeMs = Date.now();
   for (const feature of PREVIEW_FEATURES) {

@@ -37,7 +37,7 @@ export class Preview {
 
   /** Opens the demo data and unlocks the app. */
   async openDemo(platform = 'android') {
-    await this.openFreshInstall(`data=demo&platform=${platform}`);
+    await this.openFreshInstall(`data=demo&os=${platform}`);
     await this.enterPin();
     await this.getText('Recent activity').waitFor();
   }
