@@ -1,3 +1,6 @@
+import type { LinkSource } from './linkSource';
+
 export interface LinkPorts {
-  linkSource: object | null;
+  /** Null on iOS, where an app cannot see the links of another. */
+  linkSource: LinkSource | null;
 }

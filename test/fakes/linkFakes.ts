@@ -1,8 +1,9 @@
 import type { CoreFakes } from './coreFakes';
+import { FakeLinkSource } from './fakeLinkSource';
 import type { LinkPorts } from '../../src/ports/linkPorts';
 
 export const LINK_PORTS_ABSENT_ON_IOS = { linkSource: null } satisfies Partial<LinkPorts>;
 
-export function createLinkFakes(_core: CoreFakes) {
-  return { linkSource: null } satisfies LinkPorts;
+export function createLinkFakes(core: CoreFakes) {
+  return { linkSource: new FakeLinkSource(core) } satisfies LinkPorts;
 }

@@ -1,4 +1,6 @@
 import type { CorePorts } from '../../ports/corePorts';
 import type { LinkPorts } from '../../ports/linkPorts';
 
-export const createIosLinkPorts: (core: CorePorts) => LinkPorts = () => ({ linkSource: null });
+export function createIosLinkPorts(_core: CorePorts): LinkPorts {
+  return { linkSource: null };
+}

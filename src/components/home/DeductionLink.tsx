@@ -21,6 +21,8 @@ export default function DeductionLink({ deduction: { kind, points } }: Props): R
   function openFix(): void {
     if (kind === 'noCredential') {
       navigation.navigate('Settings');
+    } else if (kind === 'linkProtectionOff') {
+      navigation.navigate('LinkProtection');
     } else {
       navigation.navigate('Tabs', { screen: 'Scan' });
     }

@@ -1,13 +1,13 @@
 export const links = {
   title: 'Link Protection',
-  subtitle: 'Checked on this phone, never uploaded',
+  subtitle: 'Nothing is uploaded',
   toggle: 'Check links',
   status: {
     on: 'On in browsers and messaging apps',
     off: 'Get a warning about scam sites',
-    notWorking: 'Links are not being checked',
+    notWorking: 'Not checking: permission needed',
   },
-  badge: { on: 'On', off: 'Off', notWorking: 'Permission needed' },
+  badge: { on: 'On', off: 'Off', notWorking: 'Paused' },
   permissionReason: 'Turn on Lapwing in Accessibility, so that it can see web addresses.',
   lists: {
     label: 'List to show',
@@ -17,7 +17,8 @@ export const links = {
   log: {
     summary_one: '{{count}} link blocked',
     summary_other: '{{count}} links blocked',
-    rowDetail: '{{reason}} · {{appLabel}}',
+    rowDetail: '{{reason}} · {{appLabel}} · {{time}}',
+    record: '{{address}} · {{time}}',
     emptyTitle: 'No links blocked',
     emptyMessage: 'When Lapwing warns you about a link, it is listed here.',
     offTitle: 'Stop scam links',
@@ -121,5 +122,5 @@ export const links = {
       advice: 'Don’t enter passwords or card details.',
     },
   },
-  event: 'Link blocked',
+  event: { title: 'Link blocked', detail: '{{reason}} · {{host}}' },
 } as const;

@@ -1,1 +1,3 @@
-export const linkScreens = {};
+import LinkProtectionScreen from './LinkProtectionScreen';
+
+export const linkScreens = { LinkProtection: LinkProtectionScreen };

@@ -1,6 +1,6 @@
 import {
+  selectIsLinkProtectionEnabled,
   selectIsLinkProtectionSupported,
-  selectLinkSettings,
   selectLinkWarning,
 } from './linksSlice';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
@@ -10,7 +10,7 @@ import type { RootState } from '../types';
 export type LinkProtectionStatus = 'on' | 'off' | 'notWorking';
 
 export function selectLinkProtectionStatus(state: RootState): LinkProtectionStatus {
-  if (!selectLinkSettings(state).isEnabled) {
+  if (!selectIsLinkProtectionEnabled(state)) {
     return 'off';
   }
   return selectIsPermissionGranted(state, 'accessibility') ? 'on' : 'notWorking';

@@ -102,6 +102,7 @@ export const linksSlice = createSlice({
   selectors: {
     selectIsLinkProtectionSupported: (state) => state.isSupported,
     selectLinkSettings: (state) => state.settings,
+    selectIsLinkProtectionEnabled: (state) => state.settings.isEnabled,
     selectLinkBlocks: (state) => state.blocks,
     selectLinkWarning: (state) => state.warning,
     selectIsHostExempt: (state, host: string, elapsedMs: number) =>
@@ -122,6 +123,7 @@ export const {
 } = linksSlice.actions;
 export const {
   selectIsHostExempt,
+  selectIsLinkProtectionEnabled,
   selectIsLinkProtectionSupported,
   selectLinkBlocks,
   selectLinkSettings,

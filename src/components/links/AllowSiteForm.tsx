@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch } from '../../hooks/useAppStore';
+import { MAX_ALLOWED_DOMAIN_COUNT } from '../../store/links/linksSlice';
+import { allowDomain, type AllowlistRefusal } from '../../store/links/linkThunks';
+import Button from '../Button';
+import TextField from '../TextField';
+
+type Props = { onAllowed: () => void };
+
+export default function AllowSiteForm({ onAllowed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const [addressText, setAddressText] = useState('');
+  const [refusal, setRefusal] = useState<AllowlistRefusal | null>(null);
+
+  function submitAddress(): void {
+    const result = dispatch(allowDomain(addressText));
+    setRefusal(result);
+    if (result === null) {
+      onAllowed();
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('links.allowlist.field')}
+        placeholder={t('links.allowlist.placeholder')}
+        hint={t('links.allowlist.hint')}
+        error={
+          refusal &&
+          t(`links.allowlist.refusals.${refusal}`, { maxCount: MAX_ALLOWED_DOMAIN_COUNT })
+        }
+        value={addressText}
+        onChangeText={(text) => {
+          setAddressText(text);
+          setRefusal(null);
+        }}
+        onSubmitEditing={submitAddress}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+      />
+      <Button label={t('links.allowlist.submit')} onPress={submitAddress} />
+    </>
+  );
+}
