@@ -1,1 +1,3 @@
-export const smsScreens = {};
+import SmsCommandsScreen from './SmsCommandsScreen';
+
+export const smsScreens = { SmsCommands: SmsCommandsScreen };

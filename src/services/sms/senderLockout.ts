@@ -4,7 +4,7 @@ import { HOUR_MS } from '../../constants/time';
 import type { Clock } from '../../ports/clock';
 import { getElapsedMs, monotonicTimeSchema } from '../credential/lockout';
 
-export const MAX_FAILURE_COUNT = 5;
+const MAX_FAILURE_COUNT = 5;
 const FAILURE_WINDOW_MS = HOUR_MS;
 const LOCKOUT_DURATION_MS = HOUR_MS;
 

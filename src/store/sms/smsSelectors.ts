@@ -4,7 +4,7 @@ import type { PassphraseEntryStatus, StoredSms } from './smsSlice';
 import type { FailureTime } from '../../services/sms/senderLockout';
 import type { TrustedContact } from '../../services/sms/trustedContact';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
-import { selectIsSliceUnreadable } from '../persistence/persistenceSlice';
+import type { SliceStatus } from '../persistence/persistenceSlice';
 import type { RootState } from '../types';
 
 const NO_FAILURES: readonly FailureTime[] = [];
@@ -26,8 +26,8 @@ export const selectTrustedNumbers = createSelector([selectTrustedContacts], (con
   contacts.map(({ phoneE164 }) => phoneE164),
 );
 
-export function selectAreContactsUnreadable(state: RootState): boolean {
-  return selectIsSliceUnreadable(state, 'sms');
+export function selectContactStorageStatus(state: RootState): SliceStatus | undefined {
+  return state.persistence.sms;
 }
 
 export function selectContactFailures(state: RootState, contactId: string): readonly FailureTime[] {

@@ -27,6 +27,14 @@ const initialState: SmsState = {
   passphraseEntryStatus: 'loading',
 };
 
+/** Tests and failures hold only for the passphrase that they were checked against. */
+function clearCommandHistory(state: SmsState): void {
+  for (const contact of state.contacts) {
+    contact.testedAtMs = null;
+    delete state.failuresByContactId[contact.id];
+  }
+}
+
 export const smsSlice = createSlice({
   name: 'sms',
   initialState,
@@ -65,15 +73,14 @@ export const smsSlice = createSlice({
     passphraseEntryRead(state, action: PayloadAction<PassphraseEntryStatus>) {
       state.passphraseEntryStatus = action.payload;
       state.wasPassphraseSet ||= action.payload === 'present';
+      if (action.payload === 'absent') {
+        clearCommandHistory(state);
+      }
     },
-    /** Earlier tests and failures concern the previous passphrase. */
     passphraseChanged(state) {
       state.passphraseEntryStatus = 'present';
       state.wasPassphraseSet = true;
-      state.failuresByContactId = {};
-      for (const contact of state.contacts) {
-        contact.testedAtMs = null;
-      }
+      clearCommandHistory(state);
     },
   },
 });

@@ -1,0 +1,55 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import BottomSheet from '../BottomSheet';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import ConfirmDialog from '../ConfirmDialog';
+
+type Props = {
+  title: string;
+  hasChanges: boolean;
+  onSave: () => void;
+  onClose: () => void;
+  /** Shown below the buttons. */
+  footer?: ReactNode;
+  /** Give fields a `defaultValue`: the portal delivers `value` late, which moves the cursor. */
+  children: ReactNode;
+};
+
+/** A sheet with Cancel and Save, which asks before it discards typed text. */
+export default function FormSheet({
+  title,
+  hasChanges,
+  onSave,
+  onClose,
+  footer,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirmingDiscard(true) : onClose;
+  return (
+    <>
+      <BottomSheet isVisible={!isConfirmingDiscard} title={title} onDismiss={requestClose}>
+        {children}
+        <ButtonRow>
+          <Button variant="secondary" label={t('common.cancel')} onPress={requestClose} />
+          <Button label={t('common.save')} onPress={onSave} />
+        </ButtonRow>
+        {footer}
+      </BottomSheet>
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        icon="create-outline"
+        tone="unknown"
+        title={t('sms.discard.title')}
+        message={t('sms.discard.message')}
+        confirmLabel={t('sms.discard.confirm')}
+        cancelLabel={t('sms.discard.cancel')}
+        onConfirm={onClose}
+        onCancel={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+}
