@@ -1,12 +1,12 @@
-import * as Sharing from 'expo-sharing';
-
+import { createBackgroundCamera } from './backgroundCamera';
 import { createDeviceAdmin } from './deviceAdmin';
 import { createSpecialAccessHandler } from './permissionHandlers';
 import { getSharedEventQueue } from './sharedEventQueue';
 import { getAdminBinding } from '../../../modules/lapwing/src/admin';
+import { getSelfieBinding } from '../../../modules/lapwing/src/selfie';
 import type { CorePorts } from '../../ports/corePorts';
 import type { IntruderPorts } from '../../ports/intruderPorts';
-import { createFileSharing } from '../common/fileSharing';
+import { createCommonIntruderPorts } from '../common/intruderPorts';
 
 export function createAndroidIntruderPorts(core: CorePorts): IntruderPorts {
   const adminBinding = getAdminBinding();
@@ -15,7 +15,8 @@ export function createAndroidIntruderPorts(core: CorePorts): IntruderPorts {
     openSettings: () => adminBinding.openAdminSettings(),
   });
   return {
+    ...createCommonIntruderPorts(core),
+    backgroundCamera: createBackgroundCamera(getSelfieBinding()),
     deviceAdmin: createDeviceAdmin(adminBinding, getSharedEventQueue()),
-    fileSharing: createFileSharing(Sharing),
   };
 }

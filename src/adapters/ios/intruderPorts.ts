@@ -1,10 +1,7 @@
-import * as Sharing from 'expo-sharing';
-
 import type { CorePorts } from '../../ports/corePorts';
 import type { IntruderPorts } from '../../ports/intruderPorts';
-import { createFileSharing } from '../common/fileSharing';
+import { createCommonIntruderPorts } from '../common/intruderPorts';
 
-export const createIosIntruderPorts: (core: CorePorts) => IntruderPorts = () => ({
-  deviceAdmin: null,
-  fileSharing: createFileSharing(Sharing),
-});
+export function createIosIntruderPorts(core: CorePorts): IntruderPorts {
+  return { ...createCommonIntruderPorts(core), backgroundCamera: null, deviceAdmin: null };
+}

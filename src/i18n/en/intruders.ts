@@ -1,4 +1,69 @@
 export const intruders = {
+  title: 'Intruders',
+  summary: 'Photos after wrong attempts',
+  photoCount_one: '{{count}} photo, encrypted',
+  photoCount_other: '{{count}} photos, encrypted',
+  newBadge: 'New',
+  newCount_one: '{{count}} new',
+  newCount_other: '{{count}} new',
+  fullBadge: 'Full',
+  damagedTile: 'Can’t be opened',
+  triggers: { appUnlock: 'Lapwing unlock', appLock: 'Locked app', screenLock: 'Lock screen' },
+  empty: {
+    title: 'No intruder photos',
+    message:
+      'After three wrong attempts in a row, the front camera takes a photo. Only you can see it.',
+    action: 'Wrong-attempt alarm',
+  },
+  loadFailed: {
+    title: 'The photos can’t be listed',
+    message: 'Nothing has been deleted.',
+  },
+  almostFull: {
+    title: '{{photoCount}} of {{maxPhotoCount}} photos used',
+    message: 'Delete the ones you don’t need to leave room for new ones.',
+  },
+  full: {
+    title: 'No room for new photos',
+    message:
+      'Lapwing keeps {{maxPhotoCount}} and never deletes one by itself. Delete some to make room.',
+  },
+  paused: {
+    title: 'Lock-screen photos are paused',
+    notificationBody: 'Tap to resume.',
+    message: 'Android is holding back the camera. Leave Lapwing and open it again.',
+  },
+  adminReason: 'Activate Lapwing as a device admin to catch wrong attempts on the lock screen too.',
+  attemptsNotification: {
+    title: 'Someone tried to unlock your phone',
+    body: 'There were {{failureCount}} wrong attempts. Open Intruders in Lapwing to see more.',
+  },
+  missedPhotos: 'Attempts without a photo',
+  share: 'Share',
+  shareFailed: 'This photo couldn’t be shared.',
+  deleteAll: 'Delete all photos',
+  deleteTitle_one: 'Delete this photo?',
+  deleteTitle_other: 'Delete all {{count}} photos?',
+  deleteMessage: 'This can’t be undone. Share first what you may need as evidence.',
+  deleteFailed: 'A photo couldn’t be deleted. Try again.',
+  events: {
+    photographed: 'Intruder photo taken',
+    attempts: {
+      appUnlock: 'Wrong attempts to unlock Lapwing',
+      appLock: 'Wrong attempts at a locked app',
+      screenLock: 'Wrong attempts on the lock screen',
+    },
+    missedReasons: {
+      refused: 'No photo: the camera isn’t allowed',
+      busy: 'No photo: the camera was busy or unavailable',
+      failed: 'No photo: the camera didn’t work',
+      timeout: 'No photo: the camera took too long',
+      backgroundRestricted: 'No photo: the phone blocked the camera in the background',
+      interrupted: 'No photo: Lapwing was closed too soon',
+      galleryFull: 'No photo: Intruders is full',
+      storageFailed: 'The photo couldn’t be saved',
+    },
+  },
   viewer: {
     position: '{{itemNumber}} of {{itemCount}}',
     previous: 'Previous',

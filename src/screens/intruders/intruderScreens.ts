@@ -1,1 +1,7 @@
-export const intruderScreens = {};
+import IntruderPhotoScreen from './IntruderPhotoScreen';
+import IntrudersScreen from './IntrudersScreen';
+
+export const intruderScreens = {
+  Intruders: IntrudersScreen,
+  IntruderPhoto: IntruderPhotoScreen,
+};

@@ -1,1 +1,27 @@
-export const intruderEventSchemas = [] as const;
+import { z } from 'zod';
+
+import { ATTEMPT_TRIGGERS } from '../attempts/attemptsSlice';
+
+const triggerSchema = z.enum(ATTEMPT_TRIGGERS);
+
+const missedPhotoReasonSchema = z.enum([
+  'refused',
+  'busy',
+  'failed',
+  'timeout',
+  'backgroundRestricted',
+  'interrupted',
+  'galleryFull',
+  'storageFailed',
+]);
+
+export type MissedPhotoReason = z.infer<typeof missedPhotoReasonSchema>;
+
+export const intruderEventSchemas = [
+  z.object({ kind: z.literal('intruderPhotographed'), trigger: triggerSchema }),
+  z.object({
+    kind: z.literal('intruderPhotoMissed'),
+    trigger: triggerSchema,
+    reason: missedPhotoReasonSchema,
+  }),
+] as const;

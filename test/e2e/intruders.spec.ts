@@ -1,0 +1,75 @@
+import { expect, test, type Preview } from './preview';
+
+async function openIntruders(preview: Preview) {
+  await preview.openTab('More');
+  await preview.pressButton(/^Intruders/);
+}
+
+async function failScreenLock(preview: Preview) {
+  for (let attemptIndex = 0; attemptIndex < 3; attemptIndex += 1) {
+    await preview.pressSimulatorButton('Wrong phone PIN');
+  }
+}
+
+async function dragLeft({ page }: Preview) {
+  const frame = await page.locator('.phone').boundingBox();
+  await page.mouse.move(frame.x + 320, frame.y + 400);
+  await page.mouse.down();
+  await page.mouse.move(frame.x + 100, frame.y + 400, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('the owner reviews the intruder photos', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.openTab('More');
+  await preview.checkScreen('intruders-row', '1 new');
+  await preview.pressButton(/^Intruders/);
+  await preview.checkScreen('intruders-gallery', '4 photos, encrypted');
+
+  await preview.pressButton(/Lock screen/);
+  await preview.checkScreen('intruders-viewer', '1 of 4');
+  await preview.phone.getByRole('img', { name: 'Lock screen' }).dblclick();
+  await expect(preview.getText('300%')).toBeVisible();
+  await dragLeft(preview);
+  await preview.pressButton('Zoom out');
+  await preview.checkScreen('intruders-zoom', '200%');
+  await preview.pressButton('Zoom out');
+  await dragLeft(preview);
+  await expect(preview.getText('2 of 4')).toBeVisible();
+
+  const download = preview.page.waitForEvent('download');
+  await preview.pressButton('Share');
+  expect((await download).suggestedFilename()).toMatch(/^lapwing-intruder-.*\.jpg$/);
+
+  await preview.pressButton('Delete');
+  await preview.checkScreen('intruders-delete', 'Delete this photo?');
+  await preview.pressButton('Cancel');
+  await preview.pressSimulatorButton('Corrupt intruder photos');
+  await preview.pressButton('Next');
+  await preview.pressButton('Next');
+  await preview.checkScreen('intruders-damaged', 'This photo can’t be opened');
+
+  await preview.pressButton('Back');
+  await preview.pressButton('Delete all photos');
+  await preview.pressButton('Delete');
+  await preview.checkScreen('intruders-empty', 'No intruder photos');
+
+  await preview.setSimulatorCheckbox('Camera busy', true);
+  await failScreenLock(preview);
+  await preview.setSimulatorCheckbox('camera', false);
+  await failScreenLock(preview);
+  await preview.checkScreen('intruders-permission', 'Permission needed');
+});
+
+test('a full gallery says so', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.pressSimulatorButton('Corrupt intruder photos');
+  await preview.pressSimulatorButton('Fill Intruders (then restart)');
+  await preview.simulator.getByText('200 stored').waitFor();
+  await preview.pressSimulatorButton('Restart the app’s process');
+  await preview.enterPin();
+
+  await openIntruders(preview);
+
+  await preview.checkScreen('intruders-full', 'No room for new photos');
+});
