@@ -35,7 +35,7 @@ async function addDemoData({ clock, cryptography }: FakeDevice, store: AppStore)
     await store.dispatch(savePhoto(photo, drawSelfie(index)));
   }
   await addPhoto('appLock', 3 * DAY_MS + 47 * MINUTE_MS, 0);
-  await addPhoto('appUnlock', 3 * DAY_MS + 12 * MINUTE_MS, 1);
+  await addPhoto('appUnlock', 3 * DAY_MS + 12 * MINUTE_MS, 0);
   await addPhoto('appLock', 3 * HOUR_MS + 26 * MINUTE_MS, 1);
   store.dispatch(galleryClosed());
   await addPhoto('screenLock', 2 * HOUR_MS + 39 * MINUTE_MS, 2);
@@ -78,7 +78,9 @@ function getScreenLockSection({ deviceAdmin }: FakeDevice): SimulatorSection {
 
 function getCameraSection(device: FakeDevice): SimulatorSection {
   const { backgroundCamera, foregroundCamera, privateFiles } = device;
-  const photoPaths = [...privateFiles.files.keys()].filter((path) => path.startsWith(DIRECTORIES.intruders));
+  const photoPaths = [...privateFiles.files.keys()].filter((path) =>
+    path.startsWith(DIRECTORIES.intruders),
+  );
   function createFaultControl(label: string, outcome: 'busy' | 'hanging'): SimulatorControl {
     return {
       type: 'checkbox',

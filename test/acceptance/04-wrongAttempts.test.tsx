@@ -17,7 +17,7 @@ import { startApp, TEST_PIN, WRONG_PIN } from '../support/startApp';
 async function enterThreeWrongPins() {
   const app = await renderApp(await startApp());
   await openTab('More');
-  await pressButton(/^Settings/);
+  await pressButton(/Settings/);
   await pressSwitch('Wrong-attempt alarm');
   await pressButton('Back');
   await runAndSettle(() => app.store.dispatch(appLocked()));
@@ -32,8 +32,10 @@ async function openViewer(photoCount) {
   await failScreenLock(app, 3 * photoCount);
   await renderApp(app);
   await openTab('More');
-  await pressButton(/^Intruders/);
-  await runAndSettle(() => fireEvent.press(screen.getAllByRole('button', { name: /Lock screen/ })[0]));
+  await pressButton(/Intruders/);
+  await runAndSettle(() =>
+    fireEvent.press(screen.getAllByRole('button', { name: /Lock screen/ })[0]),
+  );
   return app;
 }
 
@@ -70,7 +72,7 @@ describe('three wrong PINs with the wrong-attempt alarm on', () => {
   it('leaves a new photo that zooms in Intruders', async () => {
     await enterThreeWrongPins();
     await enterPin(TEST_PIN);
-    await pressButton(/^Intruders.*1 new/);
+    await pressButton('1 new');
     await pressButton(/Lapwing unlock/);
 
     await performGesture('pinch', { scale: 1 }, { scale: 2.5 });
@@ -138,6 +140,6 @@ describe('the viewer', () => {
     await pressButton('Back');
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: /^Intruders/ })).not.toHaveTextContent(/new/);
+    expect(screen.getByRole('button', { name: /Intruders/ })).not.toHaveTextContent(/new/);
   });
 });

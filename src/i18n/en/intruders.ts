@@ -44,14 +44,14 @@ export const intruders = {
   deleteAll: 'Delete all photos',
   deleteTitle_one: 'Delete this photo?',
   deleteTitle_other: 'Delete all {{count}} photos?',
-  deleteMessage: 'This can’t be undone. Share first what you may need as evidence.',
+  deleteMessage: 'This can’t be undone. If you may need evidence, share it first.',
   deleteFailed: 'A photo couldn’t be deleted. Try again.',
   events: {
     photographed: 'Intruder photo taken',
     attempts: {
-      appUnlock: 'Wrong attempts to unlock Lapwing',
-      appLock: 'Wrong attempts at a locked app',
-      screenLock: 'Wrong attempts on the lock screen',
+      appUnlock: 'Lapwing unlock attempts',
+      appLock: 'Locked-app attempts',
+      screenLock: 'Lock-screen attempts',
     },
     missedReasons: {
       refused: 'No photo: the camera isn’t allowed',

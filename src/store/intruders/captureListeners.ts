@@ -54,6 +54,7 @@ export function startCaptureListeners(context: ListenerContext): void {
 
   // When the intruder leaves the app during a capture, it restarts on the background camera.
   runWhile(selectActiveCapture, ({ photo, cameraName }) => {
+    // iOS lacks the background camera, and also the screen-lock events and service that select it.
     const camera = ports[cameraName] ?? ports.foregroundCamera;
     return camera.startCapture((result) => {
       dispatch(captureEnded(photo.id));

@@ -3,6 +3,7 @@ import { selectAreScreenLockPhotosPaused, selectIsWatchingScreenLock } from './i
 import { SECOND_MS } from '../../constants/time';
 import { i18n } from '../../i18n';
 import type { ScreenLockOutcome } from '../../ports/deviceAdmin';
+import { selectModeStatus } from '../alarms/alarmSelectors';
 import { selectFailureRecords } from '../attempts/attemptsSlice';
 import { loadFailures, recordFailure, resetFailures } from '../attempts/attemptThunks';
 import { guardDemandChanged, type GuardDemand } from '../guard/guardSlice';
@@ -42,6 +43,13 @@ function selectGuardDemand(state: RootState): GuardDemand | null {
   return needsService && selectIsWatchingScreenLock(state) ? { needsCamera } : null;
 }
 
+/** The clap alarm posts its own "Tap to resume", and one tap resumes both. */
+function selectNeedsResumeNotification(state: RootState): boolean {
+  return (
+    selectAreScreenLockPhotosPaused(state) && selectModeStatus(state, 'clap') !== 'tapToResume'
+  );
+}
+
 export function startScreenLockListeners(context: ListenerContext): void {
   const { dispatch, ports, runWhile, watchState } = context;
   const { deviceAdmin, screenMonitor } = ports;
@@ -60,7 +68,7 @@ export function startScreenLockListeners(context: ListenerContext): void {
   watchState(selectGuardDemand, (demand) =>
     dispatch(guardDemandChanged({ feature: 'intruders', demand })),
   );
-  runWhile(selectAreScreenLockPhotosPaused, () =>
+  runWhile(selectNeedsResumeNotification, () =>
     dispatch(
       showNotificationAfter(PAUSE_GRACE_PERIOD_MS, {
         title: i18n.t('intruders.paused.title'),

@@ -8,12 +8,17 @@ silenceLoggedFailures();
 function startCapture(getNativeResult) {
   const binding = { capturePhoto: async () => getNativeResult(), cancelCapture: jest.fn() };
   const results = [];
-  const stopCapture = createBackgroundCamera(binding).startCapture((result) => results.push(result));
+  const stopCapture = createBackgroundCamera(binding).startCapture((result) =>
+    results.push(result),
+  );
   return { binding, results, stopCapture };
 }
 
 it.each([
-  [{ status: 'captured', jpegBase64: 'AQID' }, { status: 'captured', jpegBytes: Uint8Array.of(1, 2, 3) }],
+  [
+    { status: 'captured', jpegBase64: 'AQID' },
+    { status: 'captured', jpegBytes: Uint8Array.of(1, 2, 3) },
+  ],
   [{ status: 'busy', jpegBase64: null }, { status: 'busy' }],
   [{ status: 'refused', jpegBase64: null }, { status: 'refused' }],
   [{ status: 'captured', jpegBase64: '' }, { status: 'failed' }],

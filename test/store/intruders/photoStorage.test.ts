@@ -8,7 +8,11 @@ import {
   getPhotos,
 } from './intruderActions';
 import { getPhotoPath } from '../../../src/services/intruders/photoFiles';
-import { MAX_PHOTO_COUNT, selectGalleryStatus, selectNewPhotoIds } from '../../../src/store/intruders/intruderSelectors';
+import {
+  MAX_PHOTO_COUNT,
+  selectGalleryStatus,
+  selectNewPhotoIds,
+} from '../../../src/store/intruders/intruderSelectors';
 import { galleryClosed } from '../../../src/store/intruders/intrudersSlice';
 import { deletePhotos, loadGallery, sharePhoto } from '../../../src/store/intruders/photoThunks';
 import { createCredential } from '../../../src/store/session/credentialThunks';
