@@ -50,6 +50,12 @@ entries:
     severity: 3
     values: [com.android.internet.a20251031, com.sec.android.internet.im.service.im20210815]
     report: https://github.com/sebdraven/stalkerwares_analyses/blob/5f8f7ac0de8356aab1e97ab49243c4a2a000b042/ikeymonitor/ikeymonitor_v19.1_delta.md
+  - name: Mobile Tracker Free
+    kind: package
+    category: stalkerware
+    severity: 3
+    values: [phone.monitor2026]
+    report: https://github.com/sebdraven/stalkerwares_analyses/blob/423b33fdfc65859ccc06fca5ab7e54c009f82d6b/mobile_tracker_free/README.md
   - name: Snoopza
     kind: package
     category: stalkerware

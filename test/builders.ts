@@ -1,5 +1,6 @@
 import type { AppService, InstalledApp } from '../src/ports/packageInventory';
 import type { Signature, SignatureList } from '../src/ports/signatures';
+import type { WifiConnection } from '../src/ports/wifiInspector';
 import { compileSignatureList } from '../src/services/signatures/compileSignatureList';
 
 const INSTALLED_AT_MS = Date.UTC(2026, 2, 14, 9, 30);
@@ -51,4 +52,17 @@ export function createSignature(overrides: Partial<Signature> = {}): Signature {
 
 export function createSignatureList(items: Signature[], version = 20270104): SignatureList {
   return compileSignatureList({ version, items });
+}
+
+/** Returns a connection to an ordinary WPA2 network. */
+export function createWifiConnection(overrides: Partial<WifiConnection> = {}): WifiConnection {
+  return {
+    ssid: 'Home',
+    bssid: '02:00:5e:10:00:01',
+    reportedSecurity: 'wpa2',
+    capabilities: null,
+    hasProxy: false,
+    userCertificateCount: 0,
+    ...overrides,
+  };
 }

@@ -1,6 +1,8 @@
 import type { CoreFakes } from './coreFakes';
 import { FakePackageInventory } from './fakePackageInventory';
 import { FakeBundledSignatures, FakeSignatureSource } from './fakeSignatures';
+import { FakeSystemInspector } from './fakeSystemInspector';
+import { FakeWifiInspector } from './fakeWifiInspector';
 import type { ScanPorts } from '../../src/ports/scanPorts';
 
 export const SCAN_PORTS_ABSENT_ON_IOS = { packageInventory: null } satisfies Partial<ScanPorts>;
@@ -10,5 +12,7 @@ export function createScanFakes(core: CoreFakes) {
     bundledSignatures: new FakeBundledSignatures(),
     packageInventory: new FakePackageInventory(core.eventQueue),
     signatureSource: new FakeSignatureSource(),
+    systemInspector: new FakeSystemInspector(),
+    wifiInspector: new FakeWifiInspector(core.permissions),
   } satisfies ScanPorts;
 }

@@ -1,8 +1,11 @@
 import { createPackageInventory } from './packageInventory';
 import { createRuntimePermissionHandler } from './permissionHandlers';
 import { getSharedEventQueue } from './sharedEventQueue';
+import { createSystemInspector } from './systemInspector';
+import { createWifiInspector } from './wifiInspector';
 import { getPackagesBinding } from '../../../modules/lapwing/src/packages';
 import { getPermissionsBinding } from '../../../modules/lapwing/src/permissions';
+import { getWifiBinding } from '../../../modules/lapwing/src/wifi';
 import type { CorePorts } from '../../ports/corePorts';
 import type { ScanPorts } from '../../ports/scanPorts';
 import { bundledSignatures, signatureSource } from '../common/signatures';
@@ -22,5 +25,7 @@ export function createAndroidScanPorts(core: CorePorts): ScanPorts {
     bundledSignatures,
     packageInventory: createPackageInventory(getPackagesBinding(), getSharedEventQueue()),
     signatureSource,
+    systemInspector: createSystemInspector(getPackagesBinding()),
+    wifiInspector: createWifiInspector(getWifiBinding()),
   };
 }

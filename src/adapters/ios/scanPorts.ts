@@ -1,5 +1,9 @@
 import * as Location from 'expo-location';
+import JailMonkey from 'jail-monkey';
 
+import { createSystemInspector } from './systemInspector';
+import { createWifiInspector } from './wifiInspector';
+import { getIosDevice } from '../../../modules/lapwing/src/iosDevice';
 import type { CorePorts } from '../../ports/corePorts';
 import type { ScanPorts } from '../../ports/scanPorts';
 import { createExpoPermissionHandler } from '../common/expoPermissionHandler';
@@ -14,5 +18,7 @@ export function createIosScanPorts(core: CorePorts): ScanPorts {
     bundledSignatures,
     packageInventory: null,
     signatureSource,
+    systemInspector: createSystemInspector(JailMonkey),
+    wifiInspector: createWifiInspector(getIosDevice()),
   };
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import DeductionLink from './DeductionLink';
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { usePalette } from '../../hooks/usePalette';
 import { MAX_SCORE, type ScoreRating } from '../../services/score/securityScore';
+import { selectHasEveryCheckStatus, selectIsScanRunning } from '../../store/scan/scanSelectors';
+import { startFullScan } from '../../store/scan/scanThunks';
 import { selectSecurityScore } from '../../store/score/scoreSelectors';
 import type { Tone } from '../../theme/palette';
 import { spacing } from '../../theme/spacing';
@@ -26,18 +28,28 @@ const RATING_TONES: Record<ScoreRating, Tone> = {
 
 export default function ScoreCard(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
   const { value, rating, deductions } = useAppSelector(selectSecurityScore, isEqual);
+  const isScanRunning = useAppSelector(selectIsScanRunning);
+  const hasNeverRun = useAppSelector((state) => selectHasEveryCheckStatus(state, 'neverRun'));
   const ringColors: Record<ScoreRating, string> = {
     notScanned: palette.mutedGraphic,
     safe: palette.accent,
     warning: palette.tones.unknown.graphic,
     dangerous: palette.tones.dangerous.graphic,
   };
-  const emptyKey = rating === 'notScanned' ? 'runFirstScan' : 'nothingToFix';
+  const isPartlyChecked = rating === 'notScanned' && !hasNeverRun;
+  const settledKey = hasNeverRun ? 'home.score.runFirstScan' : 'home.score.nothingToFix';
+  const partialKey = isScanRunning ? 'scan.score.running' : 'scan.score.incomplete';
+  const emptyKey = isPartlyChecked ? partialKey : settledKey;
+  const ratingLabel = isPartlyChecked
+    ? t('scan.score.incompleteBadge')
+    : t(`home.score.ratings.${rating}`);
 
   function startScan(): void {
+    void dispatch(startFullScan());
     navigation.navigate('Tabs', { screen: 'Scan' });
   }
 
@@ -56,12 +68,12 @@ export default function ScoreCard(): ReactElement {
           </AppText>
         </ProgressRing>
         <View style={styles.details}>
-          <Badge label={t(`home.score.ratings.${rating}`)} tone={RATING_TONES[rating]} />
+          <Badge label={ratingLabel} tone={RATING_TONES[rating]} />
           {deductions.length === 0 ? (
             <>
-              <AppText variant="heading">{t(`home.score.${emptyKey}`)}</AppText>
+              <AppText variant="heading">{t(emptyKey)}</AppText>
               <AppText variant="caption" isMuted>
-                {t(`home.score.${emptyKey}Hint`)}
+                {t(`${emptyKey}Hint`)}
               </AppText>
             </>
           ) : (

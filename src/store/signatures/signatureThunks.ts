@@ -1,3 +1,5 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import type { Ports } from '../../ports';
 import type { SignatureList } from '../../ports/signatures';
 import {
@@ -6,6 +8,8 @@ import {
   type UpdateOutcome,
 } from '../../services/signatures/signatureRepository';
 import type { AppThunk } from '../types';
+
+export const signatureListUpdated = createAction('signatures/signatureListUpdated');
 
 // The list has about 10 MB, so it stays outside the Redux state.
 const repositories = new WeakMap<Ports, SignatureRepository>();
@@ -23,10 +27,14 @@ export function loadSignatureList(): AppThunk<Promise<SignatureList>> {
 
 /** `unavailable`: the source has no list, it failed, or the list could not be stored. */
 export function updateSignatureList(): AppThunk<Promise<UpdateOutcome | 'unavailable'>> {
-  return async (_dispatch, _getState, { ports }) => {
+  return async (dispatch, _getState, { ports }) => {
     try {
       const update = await ports.signatureSource.getLatestList();
-      return update === null ? 'unavailable' : await getRepository(ports).applyUpdate(update);
+      const outcome = update ? await getRepository(ports).applyUpdate(update) : 'unavailable';
+      if (outcome === 'updated') {
+        dispatch(signatureListUpdated());
+      }
+      return outcome;
     } catch {
       return 'unavailable';
     }

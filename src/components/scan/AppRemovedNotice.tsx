@@ -1,0 +1,32 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../Button';
+import Hero from '../Hero';
+import Screen from '../Screen';
+
+type Props = { message: string };
+
+/** Replaces a screen about one app once that app is uninstalled. */
+export default function AppRemovedNotice({ message }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() => navigation.dispatch(StackActions.popToTop())}
+        />
+      }
+    >
+      <Hero
+        icon="checkmark-circle-outline"
+        tone="safe"
+        title={t('scan.removed.title')}
+        message={message}
+      />
+    </Screen>
+  );
+}
