@@ -1,3 +1,5 @@
+import type { HardwareUseSource } from './hardwareUseSource';
+
 export interface HardwarePorts {
-  hardwareUseSource: object | null;
+  hardwareUseSource: HardwareUseSource | null;
 }

@@ -1,6 +1,7 @@
 import type { CorePorts } from '../../ports/corePorts';
 import type { HardwarePorts } from '../../ports/hardwarePorts';
 
-export const createIosHardwarePorts: (core: CorePorts) => HardwarePorts = () => ({
-  hardwareUseSource: null,
-});
+/** iOS reports no camera or microphone use of other apps. */
+export function createIosHardwarePorts(_core: CorePorts): HardwarePorts {
+  return { hardwareUseSource: null };
+}

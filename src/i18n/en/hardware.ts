@@ -1,1 +1,117 @@
-export const hardware = {} as const;
+export const hardware = {
+  title: 'Hardware Monitor',
+  sensors: {
+    camera: 'Camera',
+    microphone: 'Microphone',
+    both: 'Camera and microphone',
+    none: 'No access now',
+  },
+  flaggedCount_one: '{{count}} flagged',
+  flaggedCount_other: '{{count}} flagged',
+  useCount_one: '{{count}} use',
+  useCount_other: '{{count}} uses',
+  switchTitle: 'Monitoring',
+  status: {
+    off: { badge: 'Off', detail: 'Nothing is logged while this is off' },
+    starting: { badge: 'Starting', detail: 'Starting…' },
+    stopped: { badge: 'Stopped', detail: 'Uses may be missed' },
+    limited: { badge: 'Limited', detail: 'Logging uses, but not which app' },
+    on: { badge: 'On', detail: 'Logging each use by other apps' },
+  },
+  stopped: {
+    title: 'Monitoring has stopped',
+    message: 'The phone is not letting Lapwing run in the background. Check its battery settings.',
+    action: 'App info',
+  },
+  usageAccessReason: 'Allow usage access, or no app can be named or flagged.',
+  notificationsReason: 'Allow notifications to hear when an app is flagged.',
+  intro: {
+    title: 'No history yet',
+    message:
+      'History starts when you turn monitoring on. Lapwing then tells you if an app keeps using the camera or microphone in the background.',
+    action: 'Turn on monitoring',
+  },
+  chart: {
+    title: 'Last 7 days',
+    unit_one: 'use seen',
+    unit_other: 'uses seen',
+    summary_one: '{{count}} use seen in the last 7 days',
+    summary_other: '{{count}} uses seen in the last 7 days',
+    fullDay: 'Monitored',
+    partialDay: 'Partly monitored',
+    flaggedDay: 'Flagged app',
+    fullReadout_one: '{{day}}: {{count}} use',
+    fullReadout_other: '{{day}}: {{count}} uses',
+    partialReadout_one: '{{day}}: {{count}} use, partly monitored',
+    partialReadout_other: '{{day}}: {{count}} uses, partly monitored',
+    gapReadout: '{{day}}: not monitored',
+    coverage: 'Monitored for {{duration}}. Use at other times is not known.',
+    briefCoverage: 'Monitored for less than a minute. Use at other times is not known.',
+  },
+  views: {
+    label: 'Show',
+    apps: {
+      name: 'Apps',
+      emptyTitle: 'No app has access',
+      emptyMessage: 'None of your other apps may use the camera or microphone.',
+      footer: 'Tap an app to change its permissions. System services appear only after a use.',
+    },
+    history: {
+      name: 'History',
+      emptyTitle: 'Nothing logged yet',
+      emptyMessage: 'Each use appears here while monitoring is on.',
+      footer: 'History is kept for 7 days. Lapwing’s own use is not counted.',
+    },
+  },
+  sections: {
+    flagged: 'Flagged',
+    used: 'Used in the last 7 days',
+    permitted: 'Apps with access',
+    unused: 'With access, no use seen',
+  },
+  notMonitored: 'Not monitored',
+  lastUse: 'Last use: {{time}}',
+  lastLikelyUse: 'Likely last use: {{time}}',
+  backgroundUseCount_one: '{{count}} likely background use',
+  backgroundUseCount_other: '{{count}} likely background uses',
+  unknownApp: 'Unknown app',
+  unknownAppDetail: 'A call, or no single likely app',
+  removedApp: 'Removed app',
+  unreadApp: 'App name unavailable',
+  appStates: {
+    onScreen: 'Likely, on screen',
+    background: 'Likely, in background',
+  },
+  listIncomplete: {
+    title: 'Some apps could not be read',
+    message: 'This list may be missing apps.',
+  },
+  settingsFailed: 'The settings page could not be opened.',
+  explanation: {
+    title: 'How this works',
+    likely: {
+      title: 'Likely, never certain',
+      message:
+        'Android does not say which app it is. Lapwing names the app with access that was on screen, or the only one able to record in the background.',
+    },
+    unknown: {
+      title: 'Unknown app',
+      message: 'Calls, face unlock and uses with no single likely app. They never flag an app.',
+    },
+    flag: {
+      title: 'When an app is flagged',
+      message: 'After more than {{threshold}} likely background uses in 7 days.',
+    },
+    exact: {
+      title: 'Exact records',
+      message: 'Android 12 and later keep them in the Privacy dashboard.',
+    },
+    action: 'Open privacy settings',
+  },
+  alert: {
+    title: 'An app keeps using the camera or microphone',
+    body_one: '{{count}} likely background use in 7 days. Review it in Hardware Monitor.',
+    body_other: '{{count}} likely background uses in 7 days. Review it in Hardware Monitor.',
+    event: 'Hardware Monitor flagged an app',
+  },
+} as const;

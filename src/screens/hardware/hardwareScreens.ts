@@ -1,1 +1,3 @@
-export const hardwareScreens = {};
+import HardwareMonitorScreen from './HardwareMonitorScreen';
+
+export const hardwareScreens = { HardwareMonitor: HardwareMonitorScreen };

@@ -1,1 +1,5 @@
-export const hardwareEventSchemas = [] as const;
+import { z } from 'zod';
+
+export const hardwareEventSchemas = [
+  z.object({ kind: z.literal('hardwareAppFlagged'), backgroundUseCount: z.number() }),
+] as const;
