@@ -4,18 +4,13 @@ async function fillField(preview: Preview, label: string, text: string) {
   await preview.phone.getByLabel(label, { exact: true }).fill(text);
 }
 
-async function checkSection(preview: Preview, screenName: string, expectedText: string) {
-  await preview.getText('Trusted contacts').evaluate((heading) => heading.scrollIntoView());
-  await preview.checkScreen(screenName, expectedText);
-}
-
 test('the owner edits, deletes and adds trusted contacts', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('Anti-Theft');
   await preview.setSimulatorCheckbox('sms', false);
   await preview.checkScreen('sms-permission-needed', 'Allow SMS to receive commands.');
   await preview.pressButton('Allow');
-  await checkSection(preview, 'sms-contacts', 'Work phone');
+  await preview.checkScreen('sms-contacts', 'Work phone');
 
   await preview.pressButton(/^Work phone/);
   await preview.checkScreen('sms-contact-edit', 'Edit contact');
@@ -25,7 +20,7 @@ test('the owner edits, deletes and adds trusted contacts', async ({ preview }) =
   await preview.pressButton(/^Home/);
   await preview.pressButton('Delete contact');
   await preview.pressButton('Delete');
-  await checkSection(preview, 'sms-contacts-empty', 'Reach this phone if it is lost');
+  await preview.checkScreen('sms-contacts-empty', 'Reach this phone if it is lost');
 
   await preview.pressButton('Add a contact');
   await fillField(preview, 'Mobile number', '2025');
@@ -36,13 +31,13 @@ test('the owner edits, deletes and adds trusted contacts', async ({ preview }) =
   await preview.pressButton('Keep editing');
   await fillField(preview, 'Name', 'Grandmother’s phone at the summer house');
   await fillField(preview, 'Mobile number', '(202) 555-0143');
-  await preview.checkScreen('sms-contact-add', 'Commands are accepted from +1 202 555 0143.');
+  await preview.checkScreen('sms-contact-add', 'Full number: +1 202 555 0143');
   await preview.pressButton('Save');
 
   for (let failureCount = 0; failureCount < 5; failureCount += 1) {
     await preview.submitSimulatorText('SMS from +12025550143', 'SEC green7 ALARM');
   }
-  await checkSection(preview, 'sms-contacts-locked-out', 'Ignored');
+  await preview.checkScreen('sms-contacts-locked-out', 'Ignored');
   await preview.pressButton(/^Grandmother/);
   await preview.checkScreen('sms-contact-locked-out', 'Ignored until');
 });
@@ -52,7 +47,7 @@ test('the owner replaces a lost passphrase, which then rings the phone', async (
   await preview.openTab('Anti-Theft');
   await preview.pressSimulatorButton('Lose the passphrase');
   await preview.submitSimulatorText('SMS from +12025550143', 'SEC blue42 ALARM');
-  await checkSection(preview, 'sms-passphrase-lost', 'Commands do not work');
+  await preview.checkScreen('sms-passphrase-lost', 'Commands do not work');
 
   await preview.pressButton('Set');
   await preview.enterPin();
@@ -76,6 +71,5 @@ test('the owner replaces a lost passphrase, which then rings the phone', async (
   await preview.getText('Lapwing is locked').waitFor();
   await preview.enterPin();
   await preview.openTab('Home');
-  await preview.getText('Reply not sent').evaluate((row) => row.scrollIntoView());
   await preview.checkScreen('sms-events', 'Reply not sent');
 });

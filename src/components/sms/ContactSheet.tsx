@@ -5,6 +5,7 @@ import type { TextInput } from 'react-native';
 
 import ContactStatusBanner from './ContactStatusBanner';
 import FormSheet from './FormSheet';
+import SheetTextField from './SheetTextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { usePorts } from '../../hooks/usePorts';
 import {
@@ -21,7 +22,6 @@ import { saveContact } from '../../store/sms/contactThunks';
 import { contactDeleted } from '../../store/sms/smsSlice';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
-import TextField from '../TextField';
 
 type Props = {
   /** Without it the sheet adds a contact. */
@@ -108,9 +108,9 @@ export default function ContactSheet({ contact, onClose }: Props): ReactElement 
       }
     >
       {contact && <ContactStatusBanner contact={contact} />}
-      <TextField
+      <SheetTextField
         label={t('sms.contact.name')}
-        defaultValue={label}
+        initialText={label}
         onChangeText={changeLabel}
         error={
           errors.label &&
@@ -123,10 +123,10 @@ export default function ContactSheet({ contact, onClose }: Props): ReactElement 
         submitBehavior="submit"
         onSubmitEditing={() => phoneInput.current?.focus()}
       />
-      <TextField
+      <SheetTextField
         ref={phoneInput}
         label={t('sms.contact.phone')}
-        defaultValue={phoneText}
+        initialText={phoneText}
         onChangeText={changePhoneText}
         error={errors.phone && t(`sms.contact.phoneErrors.${errors.phone}`)}
         hint={getPhoneHint(normalizePhoneNumber(phoneText, regionCode), t)}

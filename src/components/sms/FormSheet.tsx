@@ -13,7 +13,6 @@ type Props = {
   onClose: () => void;
   /** Shown below the buttons. */
   footer?: ReactNode;
-  /** Give fields a `defaultValue`: the portal delivers `value` late, which moves the cursor. */
   children: ReactNode;
 };
 

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import FormSheet from './FormSheet';
+import SheetTextField from './SheetTextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { MAX_PASSPHRASE_LENGTH, MIN_PASSPHRASE_LENGTH } from '../../services/sms/passphrase';
 import { savePassphrase, type PassphraseSaveError } from '../../store/sms/passphraseThunks';
 import AppText from '../AppText';
-import TextField from '../TextField';
 
 type Props = { purpose: 'set' | 'change'; onClose: () => void };
 
@@ -42,11 +42,11 @@ export default function PassphraseSheet({ purpose, onClose }: Props): ReactEleme
       <AppText variant="smallBody" isMuted>
         {t(`sms.passphrase.${purpose}Message`)}
       </AppText>
-      <TextField
+      <SheetTextField
         isSecret
         autoFocus
         label={t('sms.passphrase.label')}
-        defaultValue={text}
+        initialText={text}
         onChangeText={changeText}
         error={error && t(`sms.passphrase.errors.${error}`, LENGTH_LIMITS)}
         hint={t('sms.passphrase.hint', LENGTH_LIMITS)}

@@ -16,7 +16,7 @@ export const sms = {
     name: 'Name',
     phone: 'Mobile number',
     phoneHint: 'For another country, start with + and its code.',
-    phonePreview: 'Commands are accepted from {{number}}.',
+    phonePreview: 'Full number: {{number}}',
     phoneDoubt: '{{number}} does not look like a mobile number. Check it before you save.',
     nameErrors: {
       empty: 'Enter a name.',
@@ -51,7 +51,7 @@ export const sms = {
     change: 'Change passphrase',
     introTitle: 'Choose a passphrase',
     introMessage:
-      'Every command includes it, so that nobody else who gets hold of a contact’s number can ring or lock your phone.',
+      'Every command must include it, so a contact’s number alone is not enough to ring or lock your phone.',
     setMessage: 'It will be visible in texts, so do not reuse a PIN or password.',
     changeMessage: 'The old one stops working. Share the instructions again, then repeat the test.',
     hint: '{{minLength}} to {{maxLength}} characters, no spaces. Capitals matter.',
@@ -87,7 +87,7 @@ export const sms = {
       },
       test: {
         title: 'Test it with STOP',
-        detail: 'It is harmless. Your contact gets the reply “OK STOP”.',
+        detail: 'It is harmless. The reply is “OK STOP”.',
       },
       visibility: {
         title: 'The passphrase shows in texts',
@@ -95,7 +95,7 @@ export const sms = {
       },
       restart: {
         title: 'Unlock once after a restart',
-        detail: 'Android holds commands back until then.',
+        detail: 'Commands work only after that.',
       },
     },
     share: 'Share instructions',

@@ -19,6 +19,6 @@ function toAsciiDigit(digit: string): string {
 export function normalizeTypedText(text: string): string {
   return removeInvisibleCharacters(text)
     .normalize('NFKC')
-    .replace(/\p{Nd}/gu, toAsciiDigit)
+    .replace(/(?![0-9])\p{Nd}/gu, toAsciiDigit)
     .trim();
 }

@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { PassphraseEntryStatus, StoredSms } from './smsSlice';
 import type { FailureTime } from '../../services/sms/senderLockout';
 import type { TrustedContact } from '../../services/sms/trustedContact';
@@ -20,11 +18,6 @@ export function selectStoredSms({ sms }: RootState): StoredSms {
 export function selectTrustedContacts(state: RootState): TrustedContact[] {
   return state.sms.contacts;
 }
-
-/** Returns the contacts' numbers in E.164 form. */
-export const selectTrustedNumbers = createSelector([selectTrustedContacts], (contacts) =>
-  contacts.map(({ phoneE164 }) => phoneE164),
-);
 
 export function selectContactStorageStatus(state: RootState): SliceStatus | undefined {
   return state.persistence.sms;

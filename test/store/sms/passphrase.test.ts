@@ -139,7 +139,7 @@ it.each(['a&b<c>', '$&$1$$x', '{{lock}}', '$t(common.ok)'])(
   },
 );
 
-it('keeps right or mistyped passphrases out of actions, state, storage and replies', async () => {
+it('leaks neither the passphrase nor a mistyped one', async () => {
   const app = await startSmsApp();
   const { keyValueStorage, notifier, smsGateway } = app.device;
 
