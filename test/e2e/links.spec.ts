@@ -57,6 +57,6 @@ test('the owner manages the blocked links and the allowlist', async ({ preview }
   await preview.setSimulatorCheckbox('accessibility', true);
   await preview.pressControl('switch', /Check links/);
   await preview.checkScreen('links-off', 'Stop scam links');
-  await preview.pressButton('How it works');
+  await preview.pressButton(/How it works/);
   await preview.checkScreen('links-coverage', 'Keeps nothing else');
 });

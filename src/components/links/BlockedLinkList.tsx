@@ -5,7 +5,6 @@ import { describeLinkThreat } from './describeLinkThreat';
 import LinkBlockDetails from './LinkBlockDetails';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useWallTime } from '../../hooks/useWallTime';
-import { getWatchedAppLabel } from '../../services/links/watchedApps';
 import {
   type LinkBlock,
   linkBlocksCleared,
@@ -34,14 +33,16 @@ export default function BlockedLinkList({ header }: Props): ReactElement {
 
   function renderBlock(block: LinkBlock): ReactElement {
     const { icon, name } = describeLinkThreat(block.threat, t);
-    const appLabel = getWatchedAppLabel(block.packageName);
+    const { host, displayHost, imitatedDomain } = block.threat;
+    // Without its marks, a look-alike would read as the site that it imitates.
+    const isLookalike = host !== displayHost && imitatedDomain !== null;
     const time = formatClockTime(block.occurredAtMs);
     return (
       <ListRow
         icon={icon}
         tone="dangerous"
-        title={block.threat.displayHost}
-        subtitle={t('links.log.rowDetail', { reason: name, appLabel, time })}
+        title={isLookalike ? t('links.log.lookalikeOf', { domain: imitatedDomain }) : displayHost}
+        subtitle={t('links.log.rowDetail', { reason: name, time })}
         onPress={() => setDetails({ block, isVisible: true })}
       />
     );

@@ -3,7 +3,7 @@ export const links = {
   subtitle: 'Nothing is uploaded',
   toggle: 'Check links',
   status: {
-    on: 'On in browsers and messaging apps',
+    on: 'On in browsers and chat apps',
     off: 'Get a warning about scam sites',
     notWorking: 'Not checking: permission needed',
   },
@@ -17,7 +17,8 @@ export const links = {
   log: {
     summary_one: '{{count}} link blocked',
     summary_other: '{{count}} links blocked',
-    rowDetail: '{{reason}} · {{appLabel}} · {{time}}',
+    rowDetail: '{{reason}} · {{time}}',
+    lookalikeOf: 'Look-alike of {{domain}}',
     record: '{{address}} · {{time}}',
     emptyTitle: 'No links blocked',
     emptyMessage: 'When Lapwing warns you about a link, it is listed here.',
@@ -57,6 +58,7 @@ export const links = {
   },
   about: {
     title: 'How it works',
+    summary: 'What Lapwing reads, and where',
     browsers: 'Reads the address bar in',
     messagingApps: 'Picks out the links in',
     privacyTitle: 'Keeps nothing else',

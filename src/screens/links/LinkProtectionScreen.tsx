@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ChipGroup from '../../components/ChipGroup';
-import IconButton from '../../components/IconButton';
 import AllowedSiteList from '../../components/links/AllowedSiteList';
 import BlockedLinkList from '../../components/links/BlockedLinkList';
 import LinkCoverageSheet from '../../components/links/LinkCoverageSheet';
 import { STATUS_TONES } from '../../components/links/statusTones';
 import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import PermissionNeeded from '../../components/permissions/PermissionNeeded';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -42,6 +42,12 @@ export default function LinkProtectionScreen(): ReactElement {
           value={isEnabled}
           onValueChange={(value) => dispatch(linkProtectionToggled(value))}
         />
+        <ListRow
+          icon="information-circle-outline"
+          title={t('links.about.title')}
+          subtitle={t('links.about.summary')}
+          onPress={() => setIsCoverageVisible(true)}
+        />
       </ListGroup>
       <PermissionNeeded
         kinds={['accessibility']}
@@ -68,13 +74,6 @@ export default function LinkProtectionScreen(): ReactElement {
           title={t('links.title')}
           subtitle={t('links.subtitle')}
           onBack={() => navigation.goBack()}
-          trailing={
-            <IconButton
-              icon="information-circle-outline"
-              label={t('links.about.title')}
-              onPress={() => setIsCoverageVisible(true)}
-            />
-          }
         />
       }
     >

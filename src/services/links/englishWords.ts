@@ -9,7 +9,7 @@ import { getSkeleton, isAscii } from './skeleton';
 const MIN_PART_LENGTH = 4;
 const MIN_WORD_LENGTH = 5;
 /** The accents of words that English borrowed, as in `résumé`, `naïve` and `televisión`. */
-const LOANWORD_ACCENTS = /é(?!r$)|[èêçñ]|[ao]ï|ión/g;
+const LOANWORD_ACCENTS = /é(?!r$)|[èêçñ]|[ao]ï|ô[lt]|ía$|ión/g;
 
 let englishWords: Set<string> | undefined;
 

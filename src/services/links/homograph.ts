@@ -34,6 +34,9 @@ function hasMixedScripts(word: string): boolean {
 }
 
 function isWithinOneEdit(text: string, original: string): boolean {
+  if (Math.abs(text.length - original.length) > 1) {
+    return false;
+  }
   const difference = findDifference(text, original);
   return isSingleEdit(difference) || isTransposition(difference);
 }
@@ -54,8 +57,8 @@ function findInexactBrand(label: string): Brand | undefined {
   return BRANDS.find(
     ({ name, foldedName, isDistinctive }) =>
       name.length >= MIN_INEXACT_BRAND_LENGTH &&
-      (isDistinctive || !label.includes(name)) &&
-      (foldedLabel.includes(foldedName) || isWithinOneEdit(foldedLabel, foldedName)),
+      (foldedLabel.includes(foldedName) || isWithinOneEdit(foldedLabel, foldedName)) &&
+      (isDistinctive || !label.includes(name)),
   );
 }
 

@@ -38,7 +38,7 @@ function decodePercentEscapes(text: string): string | null {
 function getLastLabels(name: string): string[] {
   const labels: string[] = [];
   let hostLength = -1;
-  for (const label of name.split(LABEL_SEPARATOR).filter(Boolean).reverse()) {
+  for (const label of name.split(LABEL_SEPARATOR).reverse()) {
     hostLength += label.length + 1;
     if (hostLength > MAX_HOST_LENGTH) {
       break;
@@ -53,8 +53,8 @@ function encodeLabel(label: string): string | null {
 }
 
 /**
- * Returns the host as the URL Standard serializes it, without empty labels or a final full stop,
- * or null if a browser would refuse `hostText`. The app's global `URL` does no IDNA.
+ * Returns the host as the URL Standard serializes it, without a final full stop, or null
+ * if a browser would refuse `hostText`. The app's global `URL` does no IDNA.
  */
 export function normalizeHost(hostText: string): string | null {
   if (hostText.length <= MAX_HOST_LENGTH && CANONICAL_NAME.test(hostText)) {
@@ -65,7 +65,9 @@ export function normalizeHost(hostText: string): string | null {
   }
   const name = decodePercentEscapes(hostText)?.replace(IGNORED_CHARACTERS, '') ?? '';
   const labels = getLastLabels(name).map(encodeLabel);
-  const host = getLastLabels(labels.join('.')).join('.');
+  const host = getLastLabels(labels.join('.'))
+    .join('.')
+    .replace(/(.)\.$/, '$1');
   if (host === '' || labels.includes(null) || FORBIDDEN_CHARACTER.test(host)) {
     return null;
   }

@@ -5,7 +5,7 @@ export function splitWords(text: string): string[] {
 /** Words that scam hosts add to a brand's name. No language spells these with an accent. */
 export const ENGLISH_LURE_WORDS = splitWords(`
   account airdrop billing bridge claim customs delivery giveaway helpdesk locked login logon
-  network parcel password payment recovery redeliver refund reschedule restore reward secure
+  network parcel password payment recovery redeliver refund reschedule restore secure
   security shipment signin staking suspend swap token tracking unlock unpaid update verify wallet
 `);
 
@@ -15,7 +15,7 @@ const OTHER_LURE_WORDS = splitWords(`
   authentication bloqueo cadastro cancel clientes colis confirm connexion consegna cuenta
   desbloqueio dogrulama dostawa entrega erstattung giris inloggen kargo konto kyc livraison
   logowanie missed pacco package paczka paket pakket paquete payee platnosc rastreio rebate
-  redelivery reembolso remboursement resgate rewards rimborso securise securite seguranca
+  redelivery reembolso remboursement resgate rimborso securise securite seguranca
   seguridad sicherheit sicurezza suivi support taxa track validate validation verifica
   verificacion verificar verificatie verification verifikasi verifizierung weryfikacja zoll
 `);

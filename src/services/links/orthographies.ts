@@ -151,9 +151,12 @@ const ORTHOGRAPHIES: Record<string, Orthography> = {
     foreignSequences: [/[qwz]|^sh|sh$|ey$|äye|ch[aåä]|é(?!$)/, HARD_C],
   },
   turkish: {
-    letters: 'çğıöşü',
+    letters: 'âçğıöşü',
     topLevelDomains: ['istanbul', 'tr'],
-    foreignSequences: [/[qwx]|ch|th|ck|oo|^ğ|[aeiou]ı|ı[eiu]|ı.e$|^[^aeıioöuü]{3}|i.ı/, HARD_C],
+    foreignSequences: [
+      /[qwx]|ch|th|ck|oo|^ğ|(?:^|[^gkl])â|[aeiou]ı|ı[eiu]|ı.e$|^[^aeıioöuü]{3}|i.ı/,
+      HARD_C,
+    ],
   },
   vietnamese: {
     letters: 'àáảãạăằắẳẵặâầấẩẫậđèéẻẽẹêềếểễệìíỉĩịòóỏõọôồốổỗộơờớởỡợùúủũụưừứửữựỳýỷỹỵ',

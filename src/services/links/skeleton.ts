@@ -33,11 +33,20 @@ function removeMarks(text: string): string {
   return text.normalize('NFD').replace(COMBINING_MARKS_AND_JOINERS, '');
 }
 
+/** `unhomoglyph` tries thousands of alternatives for each character, which is slow on Hermes. */
+const skeletonsByCharacter = new Map<string, string>();
+
+function getCharacterSkeleton(character: string): string {
+  const skeleton =
+    skeletonsByCharacter.get(character) ??
+    removeMarks(removeMarks(character).replace(NON_ASCII_CHARACTERS, unhomoglyph)).toLowerCase();
+  skeletonsByCharacter.set(character, skeleton);
+  return skeleton;
+}
+
 /** Returns the UTS #39 skeleton of the non-ASCII characters, in lower case and without accents. */
 export function getStrictSkeleton(text: string): string {
-  return text.replace(NON_ASCII_CHARACTERS, (character) =>
-    removeMarks(removeMarks(character).replace(NON_ASCII_CHARACTERS, unhomoglyph)).toLowerCase(),
-  );
+  return text.replace(NON_ASCII_CHARACTERS, getCharacterSkeleton);
 }
 
 /** Returns what a hurried reader takes `text` for. */
@@ -45,7 +54,7 @@ export function getSkeleton(text: string): string {
   return text.replace(
     NON_ASCII_CHARACTERS,
     (character) =>
-      latinLettersBySimilarLetter.get(removeMarks(character)) ?? getStrictSkeleton(character),
+      latinLettersBySimilarLetter.get(removeMarks(character)) ?? getCharacterSkeleton(character),
   );
 }
 

@@ -59,6 +59,7 @@ describe('homographs', () => {
     'münchen-ferienwohnung.com',
     'crêperie-bretonne.com',
     'résumé.com',
+    'hôtel.com',
     'españa.com',
     'clínicadental.com',
     'construção.com',
