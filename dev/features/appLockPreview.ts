@@ -82,7 +82,7 @@ export const appLockPreview: PreviewFeature = {
     }
     await dispatch(savePatternLock(browser, DEMO_PATTERN));
     dispatch(saveLock(messages, { method: 'pin' }));
-    dispatch(saveLock(wallet, { method: 'biometric' }));
+    dispatch(saveLock(wallet, { method: 'pin' }));
     dispatch(enableUninstallGuard());
     dispatch(protectApp(bank));
     dispatch(protectApp(authenticator));

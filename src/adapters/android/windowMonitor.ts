@@ -8,7 +8,7 @@ import { PACKAGE_ROLES, type WindowMonitor } from '../../ports/windowMonitor';
 const roleSchema = z.enum(PACKAGE_ROLES);
 const rolesSchema = z.record(z.string(), roleSchema);
 
-const windowsSchema = z.array(
+export const windowsSchema = z.array(
   z.object({
     packageName: z.string(),
     role: roleSchema,

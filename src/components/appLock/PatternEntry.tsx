@@ -83,7 +83,7 @@ export default function PatternEntry({
         {pattern.length > 0 && !isSubmitting ? (
           <ButtonRow>
             <Button
-              variant="secondary"
+              variant="outline"
               label={t('appLock.pattern.clear')}
               onPress={() => setPattern([])}
             />

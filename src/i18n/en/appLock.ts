@@ -103,6 +103,8 @@ export const appLock = {
     choose: 'Choose apps',
     chosenCount_one: '{{count}} app chosen',
     chosenCount_other: '{{count}} apps chosen',
+    preinstalledNote:
+      'Apps that are built into the phone can’t be uninstalled, so they are not listed.',
     remove: 'Stop protecting {{label}}',
     limitReached: 'You can protect up to {{maxCount}} apps. Remove another one first.',
     permissions: {

@@ -24,6 +24,7 @@ import {
 } from '../../store/appLock/appLockSelectors';
 import { MAX_LOCKED_APP_COUNT } from '../../store/appLock/appLockSlice';
 import { findLockRefusal, removeLock, type LockRefusal } from '../../store/appLock/lockThunks';
+import { selectIsPermissionMissing } from '../../store/permissions/permissionsSlice';
 
 export default function AppLockScreen(): ReactElement {
   const { t } = useTranslation();
@@ -32,6 +33,9 @@ export default function AppLockScreen(): ReactElement {
   const appList = useAppList();
   const lockedNames = useAppSelector(selectLockedPackageNames);
   const isConnected = useAppSelector(selectIsAccessibilityConnected);
+  const isPermissionMissing = useAppSelector((state) =>
+    APP_LOCK_PERMISSIONS.some((kind) => selectIsPermissionMissing(state, kind)),
+  );
   const [editedApp, setEditedApp] = useState<ListedApp | null>(null);
   const [refusal, setRefusal] = useState<LockRefusal | null>(null);
 
@@ -79,21 +83,14 @@ export default function AppLockScreen(): ReactElement {
       onBack={() => navigation.goBack()}
     />
   );
-  const listHeader = (
-    <>
-      <PermissionNeeded
-        kinds={APP_LOCK_PERMISSIONS}
-        reasons={{
-          accessibility: t('appLock.permissions.accessibility'),
-          overlay: t('appLock.permissions.overlay'),
-        }}
-      />
-      <SearchField
-        label={t('appLock.list.search')}
-        value={appList.query}
-        onChangeText={appList.setQuery}
-      />
-    </>
+  const permissionBanner = isPermissionMissing && (
+    <PermissionNeeded
+      kinds={APP_LOCK_PERMISSIONS}
+      reasons={{
+        accessibility: t('appLock.permissions.accessibility'),
+        overlay: t('appLock.permissions.overlay'),
+      }}
+    />
   );
   const footnote = appList.matches.length > 0 && (
     <AppText variant="caption" isMuted>
@@ -106,6 +103,11 @@ export default function AppLockScreen(): ReactElement {
       : t(`appLock.refusals.${refusal}`, { maxCount: MAX_LOCKED_APP_COUNT });
   return (
     <Screen header={header} isScrollable={false}>
+      <SearchField
+        label={t('appLock.list.search')}
+        value={appList.query}
+        onChangeText={appList.setQuery}
+      />
       <GroupedList
         sections={sections}
         getItemKey={(app) => app.packageName}
@@ -116,7 +118,7 @@ export default function AppLockScreen(): ReactElement {
             onChangeMethod={() => openMethodSheet(app)}
           />
         )}
-        header={listHeader}
+        header={permissionBanner}
         footer={footnote}
         emptyState={<AppListEmptyState appList={appList} />}
       />

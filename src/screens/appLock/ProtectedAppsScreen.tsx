@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import AppIcon from '../../components/AppIcon';
 import AppListEmptyState from '../../components/appLock/AppListEmptyState';
+import AppText from '../../components/AppText';
 import GroupedList from '../../components/GroupedList';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -51,7 +52,6 @@ export default function ProtectedAppsScreen(): ReactElement {
         onChangeText={appList.setQuery}
       />
       <GroupedList
-        // Android does not let anyone uninstall a preinstalled app.
         sections={[{ items: appList.matches.filter((app) => !app.isSystemApp) }]}
         getItemKey={(app) => app.packageName}
         renderItem={(app) => (
@@ -62,6 +62,11 @@ export default function ProtectedAppsScreen(): ReactElement {
             onValueChange={(shouldProtect) => toggleProtection(app, shouldProtect)}
           />
         )}
+        header={
+          <AppText variant="caption" isMuted>
+            {t('appLock.guard.preinstalledNote')}
+          </AppText>
+        }
         emptyState={<AppListEmptyState appList={appList} />}
       />
       <Toast message={message} onDismiss={() => setMessage(null)} />
