@@ -42,6 +42,7 @@ export interface LockContext {
   nowMs: number;
   lockedPackageNames: ReadonlySet<string>;
   isLapwingUnlocked: boolean;
+  isLapwingForeground: boolean;
 }
 
 export const INITIAL_LOCK_STATE: LockState = {
@@ -122,9 +123,11 @@ function applyWindows(state: LockState, windows: AppWindow[], context: LockConte
     return state;
   }
   const targets = windows.flatMap((window) => findTargets(window, context.lockedPackageNames));
+  // Under a modal window, such as a manufacturer's fingerprint prompt, only that one is reported.
+  const isLapwingBeneath = state.isLapwingVisible && context.isLapwingForeground;
   return updatePrompt(state, {
     visibleTargets: targets,
-    isLapwingVisible: windows.some((window) => window.role === 'lapwing'),
+    isLapwingVisible: isLapwingBeneath || windows.some((window) => window.role === 'lapwing'),
     exemptPackageName: findExemptPackageName(state, windows, context),
     grants: updateGrantTimeouts(state.grants, targets, context.nowMs),
     prompt: state.prompt,

@@ -26,6 +26,7 @@ export function sendLockEvent(event: LockEvent): AppThunk {
       nowMs: clock.getMonotonicTime().elapsedMs,
       lockedPackageNames: selectLockedPackageNames(state),
       isLapwingUnlocked: selectIsUnlocked(state),
+      isLapwingForeground: selectIsForeground(state),
     });
     if (isEqual(next, previous)) {
       return;

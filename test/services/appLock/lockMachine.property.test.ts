@@ -77,7 +77,12 @@ function createWindowsEvent(names) {
 }
 
 function applyStep(state, step, { nowMs, onScreenNames }) {
-  const context = { nowMs, lockedPackageNames: new Set(LOCKED_NAMES), isLapwingUnlocked: true };
+  const context = {
+    nowMs,
+    lockedPackageNames: new Set(LOCKED_NAMES),
+    isLapwingUnlocked: true,
+    isLapwingForeground: onScreenNames.includes(OWN_PACKAGE_NAME),
+  };
   switch (step.type) {
     case 'showWindows':
       return reduceLockState(state, createWindowsEvent(step.names), context);

@@ -137,6 +137,17 @@ describe('a prompt', () => {
     expect(getShownPromptName(app)).toBe(BROWSER);
   });
 
+  it('stays beneath the fingerprint window of an unknown package', async () => {
+    const app = await startAtPrompt();
+    const modalWindows = [createWindow('com.example.fingerprint')];
+    jest.spyOn(app.device.windowMonitor, 'getWindows').mockReturnValue(modalWindows);
+
+    app.device.windowMonitor.showFloatingWindows(modalWindows);
+    await flushPromises();
+
+    expect(getShownPromptName(app)).toBe(BROWSER);
+  });
+
   it('gives way to a call', async () => {
     const app = await startAtPrompt();
 
