@@ -1,4 +1,20 @@
+import * as FileSystem from 'expo-file-system';
+import * as IntentLauncher from 'expo-intent-launcher';
+
+import { createAndroidDocumentViewer } from './documentViewer';
+import { createAndroidExternalFiles } from './externalFiles';
+import { createAndroidGalleryWriter } from './galleryWriter';
+import { getFilesBinding } from '../../../modules/lapwing/src/files';
 import type { CorePorts } from '../../ports/corePorts';
 import type { VaultPorts } from '../../ports/vaultPorts';
+import { createMediaPermissionHandler, createMediaPorts } from '../common/mediaPorts';
 
-export const createAndroidVaultPorts: (core: CorePorts) => VaultPorts = () => ({});
+export function createAndroidVaultPorts(core: CorePorts): VaultPorts {
+  const binding = getFilesBinding();
+  core.permissions.handlers.media = createMediaPermissionHandler();
+  return {
+    ...createMediaPorts(createAndroidDocumentViewer(IntentLauncher, FileSystem)),
+    externalFiles: createAndroidExternalFiles(binding, FileSystem.Directory),
+    galleryWriter: createAndroidGalleryWriter(binding, core.cryptography),
+  };
+}

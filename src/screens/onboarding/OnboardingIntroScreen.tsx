@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Hero from '../../components/Hero';
 import Icon from '../../components/Icon';
 import Logo from '../../components/Logo';
 import Rings from '../../components/Rings';
 import Screen from '../../components/Screen';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { usePalette } from '../../hooks/usePalette';
+import { vaultSummaryChanged } from '../../store/vault/vaultSlice';
 import type { IconName } from '../../theme/icons';
 import { spacing } from '../../theme/spacing';
 
@@ -24,9 +27,17 @@ const FEATURE_ICONS: IconName[] = [
 
 export default function OnboardingIntroScreen(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
   const ringsSize = Math.min(290, useWindowDimensions().height * 0.35);
+  const [isExplainingRestore, setIsExplainingRestore] = useState(false);
+
+  function startOnboarding({ isRestoreRequested }: { isRestoreRequested: boolean }): void {
+    setIsExplainingRestore(false);
+    dispatch(vaultSummaryChanged({ isRestoreRequested }));
+    navigation.navigate('OnboardingPermission', { stepIndex: 0 });
+  }
 
   const footer = (
     <>
@@ -38,7 +49,12 @@ export default function OnboardingIntroScreen(): ReactElement {
       </View>
       <Button
         label={t('onboarding.start')}
-        onPress={() => navigation.navigate('OnboardingPermission', { stepIndex: 0 })}
+        onPress={() => startOnboarding({ isRestoreRequested: false })}
+      />
+      <Button
+        variant="text"
+        label={t('vault.restore.action')}
+        onPress={() => setIsExplainingRestore(true)}
       />
     </>
   );
@@ -50,6 +66,16 @@ export default function OnboardingIntroScreen(): ReactElement {
         </Rings>
         <Hero title={t('onboarding.title')} message={t('onboarding.message')} />
       </View>
+      <ConfirmDialog
+        isVisible={isExplainingRestore}
+        icon="refresh-outline"
+        tone="information"
+        title={t('vault.restore.onboardingTitle')}
+        message={t('vault.restore.onboardingMessage')}
+        confirmLabel={t('common.continue')}
+        onConfirm={() => startOnboarding({ isRestoreRequested: true })}
+        onCancel={() => setIsExplainingRestore(false)}
+      />
     </Screen>
   );
 }

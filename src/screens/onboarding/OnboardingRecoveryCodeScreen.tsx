@@ -6,35 +6,46 @@ import RecoveryCodeCard from '../../components/credential/RecoveryCodeCard';
 import RecoveryCodeCheck from '../../components/credential/RecoveryCodeCheck';
 import Hero from '../../components/Hero';
 import Screen from '../../components/Screen';
-import { useAppDispatch } from '../../hooks/useAppStore';
+import RestoreFlow from '../../components/vault/RestoreFlow';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRecoveryCode } from '../../hooks/useRecoveryCode';
 import { settingsChanged } from '../../store/settings/settingsSlice';
+import { selectVaultSummary, vaultSummaryChanged } from '../../store/vault/vaultSlice';
 
 export default function OnboardingRecoveryCodeScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const recoveryCode = useRecoveryCode();
-  const [isChecking, setIsChecking] = useState(false);
+  const { isRestoreRequested } = useAppSelector(selectVaultSummary);
+  const [step, setStep] = useState<'view' | 'check' | 'restore'>('view');
 
   function finishOnboarding(): void {
+    dispatch(vaultSummaryChanged({ isRestoreRequested: false }));
     dispatch(settingsChanged({ isOnboardingComplete: true }));
   }
 
-  if (isChecking) {
-    return <RecoveryCodeCheck onConfirmed={finishOnboarding} onBack={() => setIsChecking(false)} />;
+  function leaveCode(): void {
+    if (isRestoreRequested) {
+      setStep('restore');
+    } else {
+      finishOnboarding();
+    }
+  }
+
+  if (step === 'restore') {
+    return <RestoreFlow isOnboarding onClose={finishOnboarding} />;
+  }
+  if (step === 'check') {
+    return <RecoveryCodeCheck onConfirmed={leaveCode} onBack={() => setStep('view')} />;
   }
   const footer = (
     <>
       <Button
         label={t('credential.recovery.check')}
         isDisabled={recoveryCode.code === null}
-        onPress={() => setIsChecking(true)}
+        onPress={() => setStep('check')}
       />
-      <Button
-        variant="text"
-        label={t('credential.recovery.checkLater')}
-        onPress={finishOnboarding}
-      />
+      <Button variant="text" label={t('credential.recovery.checkLater')} onPress={leaveCode} />
     </>
   );
   return (

@@ -16,6 +16,7 @@ import {
   type ByteSource,
   createSegmentReader,
   pipeSegments,
+  type Segment,
   type SegmentTransform,
   type StreamOptions,
   type StreamResult,
@@ -37,11 +38,16 @@ export type EncryptionResult = Exclude<StreamResult, { status: 'damaged' }>;
 /** `damaged` also covers another key, role or item. `newerFormat` needs a later release. */
 export type DecryptionResult = StreamResult | { status: 'newerFormat' };
 
+interface SegmentCipher {
+  encryptSegment: (segment: Segment) => Promise<Uint8Array>;
+  decryptSegment: SegmentTransform;
+}
+
 async function createSegmentCipher(
   { cryptography, key }: CipherParameters,
   preamble: Uint8Array,
   header: Uint8Array,
-): Promise<{ encryptSegment: SegmentTransform; decryptSegment: SegmentTransform }> {
+): Promise<SegmentCipher> {
   if (key.length !== KEY_LENGTH) {
     throw new RangeError(`key.length ${key.length} is not KEY_LENGTH ${KEY_LENGTH}`);
   }
@@ -65,6 +71,19 @@ async function createSegmentCipher(
   };
 }
 
+/** Writes the preamble and a random header, and resolves to the cipher of the segments. */
+async function startEncryptedFile(
+  sink: ByteSink,
+  parameters: CipherParameters,
+): Promise<SegmentCipher> {
+  const preamble = encodePreamble(parameters.role, parameters.itemId);
+  const saltAndNoncePrefix = parameters.cryptography.getRandomBytes(HEADER_LENGTH - 1);
+  const header = Uint8Array.of(HEADER_LENGTH, ...saltAndNoncePrefix);
+  const cipher = await createSegmentCipher(parameters, preamble, header);
+  await sink.writeBytes(Uint8Array.of(...preamble, ...header));
+  return cipher;
+}
+
 function hasPrefix(bytes: Uint8Array, prefix: Uint8Array): boolean {
   return prefix.every((byte, index) => bytes[index] === byte);
 }
@@ -79,12 +98,7 @@ export async function encryptStream(
   parameters: CipherParameters,
   options: StreamOptions = {},
 ): Promise<EncryptionResult> {
-  const preamble = encodePreamble(parameters.role, parameters.itemId);
-  const saltAndNoncePrefix = parameters.cryptography.getRandomBytes(HEADER_LENGTH - 1);
-  const header = Uint8Array.of(HEADER_LENGTH, ...saltAndNoncePrefix);
-  const { encryptSegment } = await createSegmentCipher(parameters, preamble, header);
-
-  await sink.writeBytes(Uint8Array.of(...preamble, ...header));
+  const { encryptSegment } = await startEncryptedFile(sink, parameters);
   const readSegment = createSegmentReader(source, PLAINTEXT_SEGMENT_LENGTH);
   const result = await pipeSegments(readSegment, encryptSegment, sink, options);
   if (result.status === 'damaged') {
@@ -132,4 +146,38 @@ export function verifyStream(
   options: StreamOptions = {},
 ): Promise<DecryptionResult> {
   return decryptStream(source, { writeBytes: () => Promise.resolve() }, parameters, options);
+}
+
+/**
+ * Copies the encrypted file in `source` to `sink` under `newKey`, with its plaintext in memory
+ * only. The caller closes both, and discards the output unless the status is `success`.
+ */
+export async function reencryptStream(
+  source: ByteSource,
+  sink: ByteSink,
+  { newKey, ...parameters }: CipherParameters & { newKey: Uint8Array },
+  options: StreamOptions = {},
+): Promise<DecryptionResult> {
+  const { encryptSegment } = await startEncryptedFile(sink, { ...parameters, key: newKey });
+  // `decryptStream` writes one segment per call. Each is held until it is known to be last or not.
+  let heldBytes: Uint8Array | null = null;
+  let nextIndex = 0;
+
+  async function writeHeldSegment(isLast: boolean): Promise<void> {
+    if (heldBytes !== null) {
+      await sink.writeBytes(await encryptSegment({ bytes: heldBytes, index: nextIndex++, isLast }));
+    }
+  }
+
+  const plaintextSink: ByteSink = {
+    writeBytes: async (bytes) => {
+      await writeHeldSegment(false);
+      heldBytes = bytes;
+    },
+  };
+  const result = await decryptStream(source, plaintextSink, parameters, options);
+  if (result.status === 'success') {
+    await writeHeldSegment(true);
+  }
+  return result;
 }

@@ -1,1 +1,6 @@
-export const vaultEventSchemas = [] as const;
+import { z } from 'zod';
+
+export const vaultEventSchemas = [
+  z.object({ kind: z.literal('vaultBackedUp'), itemCount: z.number() }),
+  z.object({ kind: z.literal('vaultRestored'), itemCount: z.number() }),
+] as const;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+import type { FilesBinding } from '../../../modules/lapwing/src/files';
+import type { ExternalFiles } from '../../ports/externalFiles';
+import { type DirectoryPicker, pickDirectory } from '../common/directoryPicker';
+
+const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
+/** With any other type, a provider appends that type's extension to the name. */
+const FILE_MIME_TYPE = 'application/octet-stream';
+
+const uriSchema = z.string().min(1);
+const bytesSchema = z.instanceof(Uint8Array);
+const streamSchema = z.object({ handle: z.int(), sizeBytes: z.int().nonnegative() });
+const entriesSchema = z.array(
+  z.object({ name: z.string(), uri: uriSchema, isDirectory: z.boolean() }),
+);
+
+export function createAndroidExternalFiles(
+  binding: FilesBinding,
+  picker: DirectoryPicker,
+): ExternalFiles {
+  return {
+    arePickedDocumentsCopies: false,
+    pickDirectory: () => pickDirectory(picker),
+    listDirectory: async (uri) => entriesSchema.parse(await binding.listDocuments(uri)),
+    createDirectory: async (parentUri, name) =>
+      uriSchema.parse(await binding.createDocument(parentUri, DIRECTORY_MIME_TYPE, name)),
+    createFile: async (parentUri, name) =>
+      uriSchema.parse(await binding.createDocument(parentUri, FILE_MIME_TYPE, name)),
+    openReader: async (uri) => {
+      const { handle, sizeBytes } = streamSchema.parse(await binding.openStream(uri, 'r'));
+      return {
+        sizeBytes,
+        readBytes: async (byteCount) =>
+          bytesSchema.parse(await binding.readStream(handle, byteCount)),
+        close: () => binding.closeStream(handle, false),
+      };
+    },
+    openWriter: async (uri) => {
+      const { handle } = streamSchema.parse(await binding.openStream(uri, 'w'));
+      return {
+        writeBytes: (bytes) => binding.writeStream(handle, bytes),
+        close: () => binding.closeStream(handle, true),
+      };
+    },
+    renameEntry: (uri, name) => binding.renameDocument(uri, name),
+    deleteEntry: (uri) => binding.deleteDocument(uri),
+  };
+}

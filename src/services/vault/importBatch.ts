@@ -1,0 +1,56 @@
+import { throwUnreadable } from './fileAccess';
+import { deleteTemporaryCopies, importFile } from './importFile';
+import type { Original } from './originals';
+import { type BatchControl, type BatchResult, runBatch } from './transfer';
+import type { Vault } from './vaultFiles';
+import type { VaultItem } from './vaultItem';
+import type { GalleryAsset, SourceFile } from '../../ports/gallery';
+
+export interface ImportControl extends BatchControl {
+  onItemAdded: (item: VaultItem) => void;
+}
+
+export interface ImportResult extends BatchResult {
+  /** The imported files that the app can delete. A picker's copy has no such original. */
+  originals: Original[];
+}
+
+export async function importPickedFiles(
+  vault: Vault,
+  files: readonly SourceFile[],
+  control: ImportControl,
+): Promise<ImportResult> {
+  const originals: Original[] = [];
+  const result = await runBatch(files, control, async (file, getPassOptions) => {
+    const item = await importFile(vault, file, getPassOptions);
+    control.onItemAdded(item);
+    if (!file.isTemporaryCopy) {
+      originals.push({ source: 'document', uri: file.uri, itemIds: [item.id] });
+    }
+  });
+  await deleteTemporaryCopies(vault.ports, files);
+  return { ...result, originals };
+}
+
+export async function importGalleryAssets(
+  vault: Vault,
+  assets: readonly GalleryAsset[],
+  control: ImportControl,
+): Promise<ImportResult> {
+  const originals: Original[] = [];
+  const result = await runBatch(assets, control, async (asset, getPassOptions) => {
+    const files = await vault.ports.gallery.getAssetFiles(asset).catch(throwUnreadable);
+    try {
+      const itemIds: string[] = [];
+      for (const file of files) {
+        const item = await importFile(vault, file, getPassOptions);
+        control.onItemAdded(item);
+        itemIds.push(item.id);
+      }
+      originals.push({ source: 'gallery', assetId: asset.id, itemIds });
+    } finally {
+      await deleteTemporaryCopies(vault.ports, files);
+    }
+  });
+  return { ...result, originals };
+}

@@ -1,0 +1,22 @@
+import type { FakePrivateFiles } from './fakePrivateFiles';
+import type { MediaViewer } from '../../src/ports/mediaViewer';
+import { createDataUri } from '../../src/utils/createDataUri';
+
+/** The components draw nothing. The preview replaces them with browser elements. */
+export class FakeMediaViewer implements MediaViewer {
+  AssetImage: MediaViewer['AssetImage'] = () => null;
+  VideoPlayer: MediaViewer['VideoPlayer'] = () => null;
+  /** Stands for the other app: it resolves when the owner returns, and rejects when none exists. */
+  showDocument: (bytes: Uint8Array, mimeType: string) => Promise<void> = async () => {};
+  readonly createDataUri = createDataUri;
+
+  constructor(private readonly privateFiles: FakePrivateFiles) {}
+
+  async openDocument(uri: string, mimeType: string): Promise<void> {
+    const bytes = this.privateFiles.getBytesAtUri(uri);
+    if (!bytes) {
+      throw new Error(`No file at uri ${uri}`);
+    }
+    await this.showDocument(bytes, mimeType);
+  }
+}
