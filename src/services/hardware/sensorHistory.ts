@@ -38,7 +38,8 @@ export function removeExpiredUses(uses: readonly SensorUse[], nowMs: number): Se
  * busiest app, a background use last of all, so that routine uses never clear a flag.
  */
 export function addUse(uses: readonly SensorUse[], newUse: SensorUse): SensorUse[] {
-  const allUses = [newUse, ...uses];
+  // Attributions can finish out of order.
+  const allUses = [newUse, ...uses].sort((left, right) => right.occurredAtMs - left.occurredAtMs);
   if (allUses.length <= MAX_USE_COUNT) {
     return allUses;
   }
