@@ -65,7 +65,10 @@ function createUseButton(
 }
 
 export const hardwarePreview: PreviewFeature = {
-  addDemoData: async ({ clock, hardwareUseSource }, { dispatch }) => {
+  addDemoData: async ({ clock, hardwareUseSource, packageInventory }, { dispatch }) => {
+    // The simulated delay of each package read would slow the preview's start.
+    const { waitBeforeRead } = packageInventory;
+    packageInventory.waitBeforeRead = () => Promise.resolve();
     const nowMs = clock.wallTimeMs;
     const demoUses = DEMO_USES.flatMap(({ scenario, agesInHours }) =>
       agesInHours.map((age) => ({ ...scenario, occurredAtMs: Math.round(nowMs - age * HOUR_MS) })),
@@ -83,6 +86,7 @@ export const hardwarePreview: PreviewFeature = {
     }
     clock.wallTimeMs = nowMs;
     dispatch(windowAdvanced(nowMs));
+    packageInventory.waitBeforeRead = waitBeforeRead;
   },
   getSimulatorSections: (device) => {
     const { guardService, keyValueStorage, packageInventory } = device;
