@@ -22,7 +22,7 @@ type Props<Item> = {
   /** Describes the item at `index`, as `subtitle` does. */
   title: string;
   subtitle?: string;
-  /** Resolves to a URI from `createDataUri`; to null when the item is damaged. */
+  /** Resolves to a URI from `MediaViewer.createDataUri`; to null when the item is damaged. */
   loadImageUri: (item: Item) => Promise<string | null>;
   /** Returns null for an image. Any other page is mounted only while its item is on screen. */
   renderCustomPage?: (item: Item) => ReactElement | null;

@@ -15,7 +15,6 @@ import {
   sealPhotoKey,
   type PhotoKey,
 } from '../../services/intruders/photoKeys';
-import { createDataUri } from '../../utils/createDataUri';
 import { logEvent } from '../events/eventThunks';
 import { shareBytes } from '../sharing/sharingThunks';
 import type { AppThunk } from '../types';
@@ -66,9 +65,9 @@ export function decryptPhoto(photo: IntruderPhoto): AppThunk<Promise<Uint8Array 
 }
 
 export function loadPhotoUri(photo: IntruderPhoto): AppThunk<Promise<string | null>> {
-  return async (dispatch) => {
+  return async (dispatch, _getState, { ports }) => {
     const jpegBytes = await dispatch(decryptPhoto(photo));
-    return jpegBytes && createDataUri(jpegBytes, PHOTO_MIME_TYPE);
+    return jpegBytes && ports.mediaViewer.createDataUri(jpegBytes, PHOTO_MIME_TYPE);
   };
 }
 
