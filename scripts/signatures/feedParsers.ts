@@ -32,7 +32,10 @@ const stixSchema = z.object({
   ),
 });
 const exodusSchema = z.object({
-  trackers: z.record(z.string(), z.object({ name: z.string(), code_signature: z.string() })),
+  trackers: z.record(
+    z.string(),
+    z.object({ name: z.string().trim().min(1), code_signature: z.string() }),
+  ),
 });
 const originsSchema = z.array(z.object({ origin: z.url(), rank: z.coerce.number().positive() }));
 

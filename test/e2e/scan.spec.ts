@@ -24,7 +24,7 @@ test('an owner finds stalkerware and removes it safely', async ({ preview }) => 
   await preview.pressButton('Stop scan');
   await preview.checkScreen('scan-stopped', 'Some apps were not checked');
   await preview.openTab('Home');
-  await preview.checkScreen('scan-home-partial', 'Not fully checked');
+  await preview.checkScreen('scan-home-partial', 'Incomplete');
   await preview.setSimulatorCheckbox('Slow app reads', false);
 
   await preview.pressSimulatorButton('Install stalkerware');
@@ -39,7 +39,7 @@ test('an owner finds stalkerware and removes it safely', async ({ preview }) => 
   await preview.pressButton('Uninstall Sync Service');
   await preview.checkScreen('scan-safe-removal', 'Whoever installed it may notice');
   await preview.pressButton('Uninstall Sync Service');
-  await preview.checkScreen('scan-removed', 'change your screen lock');
+  await preview.checkScreen('scan-removed', 'Change your passwords');
   await preview.pressButton('Done');
 
   await preview.pressButton('Ignore Earshot Podcasts');

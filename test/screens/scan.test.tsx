@@ -42,7 +42,7 @@ it('does not rate the phone on Home after a failed check', async () => {
 
   await openTab('Home');
 
-  expect(screen.getByText('Not fully checked')).toBeOnTheScreen();
+  expect(screen.getByText('Incomplete')).toBeOnTheScreen();
 });
 
 it('describes the signature list', async () => {

@@ -1,15 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../Button';
 import Hero from '../Hero';
 import Screen from '../Screen';
 
-type Props = { message: string };
+type Props = { children?: ReactNode };
 
 /** Replaces a screen about one app once that app is uninstalled. */
-export default function AppRemovedNotice({ message }: Props): ReactElement {
+export default function AppRemovedNotice({ children }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -25,8 +25,9 @@ export default function AppRemovedNotice({ message }: Props): ReactElement {
         icon="checkmark-circle-outline"
         tone="safe"
         title={t('scan.removed.title')}
-        message={message}
+        message={t('scan.removed.message')}
       />
+      {children}
     </Screen>
   );
 }

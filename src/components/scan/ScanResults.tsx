@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import AdviceCard from './AdviceCard';
 import AppResultCard from './AppResultCard';
 import CheckRow from './CheckRow';
 import LocationNotice from './LocationNotice';
@@ -88,6 +89,13 @@ export default function ScanResults(): ReactElement {
         ))}
       </ListGroup>
       <LocationNotice />
+      {!kinds.includes('apps') && (
+        <AdviceCard
+          icon="people-outline"
+          title={t('scan.withoutAppScan.title')}
+          message={t('scan.withoutAppScan.message')}
+        />
+      )}
       {renderCards('unknown')}
       {hasScannedApps && (
         <>

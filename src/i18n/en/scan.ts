@@ -7,8 +7,8 @@ export const scan = {
   systemPageFailed: 'Your phone could not open that page. Use the Settings app.',
   intro: {
     title: 'Check this phone',
-    withApps: 'Looks for spyware, rooting and unsafe Wi-Fi',
-    withoutApps: 'Looks for a modified system and unsafe Wi-Fi',
+    withApps: 'For spyware, rooting and unsafe Wi-Fi',
+    withoutApps: 'For a jailbreak and unsafe Wi-Fi',
     singleChecks: 'Or run one check',
   },
   progress: {
@@ -49,7 +49,7 @@ export const scan = {
     running: 'Scanning',
     runningHint: 'The score updates when the scan ends.',
     incomplete: 'Finish your scan',
-    incompleteBadge: 'Not fully checked',
+    incompleteBadge: 'Incomplete',
     incompleteHint: 'Some checks have not run or did not finish.',
   },
   threatList_one: 'Threat list from {{date}} · {{formattedCount}} entry',
@@ -84,6 +84,11 @@ export const scan = {
     uninstallLabel: 'Uninstall {{label}}',
     disable: 'Disable',
     disableLabel: 'Disable {{label}}',
+  },
+  withoutAppScan: {
+    title: 'Worried that someone has access?',
+    message:
+      'An iPhone lets no app inspect another. Open Settings, Privacy & Security, then Safety Check.',
   },
   reasons: {
     stalkerware: 'Matches known stalkerware: {{name}}',
@@ -129,11 +134,11 @@ export const scan = {
   removed: {
     title: 'The app is gone',
     message: 'It is no longer installed on this phone.',
-    afterSurveillance:
-      'Now change your screen lock and your important passwords, and run a full scan.',
+    passwordsTitle: 'Change your passwords',
+    passwordsMessage: 'It may have seen them. Start with your screen lock and your email.',
   },
   removal: {
-    title: 'Before you remove it',
+    title: 'Remove safely',
     warningTitle: 'Whoever installed it may notice',
     warningMessage:
       'They can see that it stopped reporting, and they may see this screen. If that could put you in danger, leave it for now.',

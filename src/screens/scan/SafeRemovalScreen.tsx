@@ -25,7 +25,15 @@ export default function SafeRemovalScreen({ route }: Props): ReactElement {
   const result = useAppSelector((state) => selectAppResult(state, route.params.packageName));
   const { app } = useInstalledApp(route.params.packageName);
   if (result === undefined) {
-    return <AppRemovedNotice message={t('scan.removed.afterSurveillance')} />;
+    return (
+      <AppRemovedNotice>
+        <AdviceCard
+          icon="key-outline"
+          title={t('scan.removed.passwordsTitle')}
+          message={t('scan.removed.passwordsMessage')}
+        />
+      </AppRemovedNotice>
+    );
   }
   return (
     <Screen

@@ -27,7 +27,7 @@ export default function ScannedAppScreen({ route }: Props): ReactElement {
   const { packageInventory } = usePorts();
   const result = useAppSelector((state) => selectAppResult(state, packageName));
   if (result === undefined) {
-    return <AppRemovedNotice message={t('scan.removed.message')} />;
+    return <AppRemovedNotice />;
   }
   const trackerNames = result.reasons.find((reason) => reason.kind === 'trackers')?.names;
   const subtitle = t('scan.detail.scannedAt', { time: formatDateTime(result.scannedAtMs) });

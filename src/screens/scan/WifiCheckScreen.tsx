@@ -45,6 +45,14 @@ export default function WifiCheckScreen(): ReactElement {
       }}
     >
       <LocationNotice />
+      {wifiInspector.openWifiSettings && outcomeKey !== 'encrypted' && (
+        <SystemPageButton
+          variant="outline"
+          icon="open-outline"
+          label={t('scan.wifi.openSettings')}
+          openPage={() => wifiInspector.openWifiSettings?.()}
+        />
+      )}
       {wifi && (
         <ListGroup>
           {WIFI_ISSUES.map((issue) => (
@@ -57,14 +65,6 @@ export default function WifiCheckScreen(): ReactElement {
             />
           ))}
         </ListGroup>
-      )}
-      {wifiInspector.openWifiSettings && outcomeKey !== 'encrypted' && (
-        <SystemPageButton
-          variant="outline"
-          icon="open-outline"
-          label={t('scan.wifi.openSettings')}
-          openPage={() => wifiInspector.openWifiSettings?.()}
-        />
       )}
       <AppText variant="caption" isMuted isCentered>
         {t('scan.wifi.sniffingNote')}
