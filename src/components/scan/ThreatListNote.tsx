@@ -22,12 +22,17 @@ export default function ThreatListNote(): ReactElement | null {
     return null;
   }
   return (
-    <AppText variant="caption" isMuted isCentered>
-      {t('scan.threatList', {
-        date: formatDate(getListDateMs(list.listVersion)),
-        count: list.entryCount,
-        formattedCount: list.entryCount.toLocaleString(i18n.language),
-      })}
-    </AppText>
+    <>
+      <AppText variant="caption" isMuted isCentered>
+        {t('scan.threatList', {
+          date: formatDate(getListDateMs(list.listVersion)),
+          count: list.entryCount,
+          formattedCount: list.entryCount.toLocaleString(i18n.language),
+        })}
+      </AppText>
+      <AppText variant="caption" isMuted isCentered>
+        {t('scan.threatListCredit')}
+      </AppText>
+    </>
   );
 }

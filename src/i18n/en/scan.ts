@@ -54,6 +54,8 @@ export const scan = {
   },
   threatList_one: 'Threat list from {{date}} · {{formattedCount}} entry',
   threatList_other: 'Threat list from {{date}} · {{formattedCount}} entries',
+  threatListCredit:
+    'With data from Echap, Amnesty International, MVT, Phishing.Database, Exodus Privacy and the Chrome UX Report',
   apps: {
     incompleteTitle: 'Some apps were not checked',
     incompleteMessage: 'The app scan did not finish. Findings so far are kept.',
