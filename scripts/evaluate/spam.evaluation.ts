@@ -1,0 +1,91 @@
+import { statSync } from 'node:fs';
+
+import { classifyWithModel, type MessageVerdict } from '../../src/services/spam/messageClassifier';
+import { printFigure, printRate } from '../measurement/printFigure';
+import {
+  FOLD_COUNT,
+  MODEL_LABELLED_SET_NAME,
+  PUBLIC_SET_NAMES,
+  readLabelledMessages,
+  type LabelledMessage,
+} from '../spam/labelledMessages';
+import { trainModel } from '../spam/trainModel';
+
+const SET_NAMES = [...PUBLIC_SET_NAMES, MODEL_LABELLED_SET_NAME];
+const ALL_PUBLIC_SETS = 'all public sets';
+
+/** In percent. */
+type Targets = Partial<Record<string, { minCaught: number; maxBlocked: number }>>;
+
+const HELD_OUT_TARGETS: Targets = {
+  uci: { minCaught: 92, maxBlocked: 0.18 },
+  [ALL_PUBLIC_SETS]: { minCaught: 90, maxBlocked: 0.5 },
+};
+
+interface Prediction extends LabelledMessage {
+  verdict: MessageVerdict;
+}
+
+/** Classifies the messages that pass `isTested` with a model that is trained on the others. */
+function predictMessages(
+  messages: LabelledMessage[],
+  isTested: (message: LabelledMessage) => boolean,
+): Prediction[] {
+  const model = trainModel(messages.filter((message) => !isTested(message)));
+  return messages
+    .filter(isTested)
+    .map((message) => ({ ...message, verdict: classifyWithModel(model, message.text).verdict }));
+}
+
+function printGroup(name: string, predictions: Prediction[], targets: Targets): void {
+  const target = targets[name];
+  const spam = predictions.filter(({ isSpam }) => isSpam);
+  const ham = predictions.filter(({ isSpam }) => !isSpam);
+  const countVerdicts = (group: Prediction[], expected: MessageVerdict): number =>
+    group.filter(({ verdict }) => verdict === expected).length;
+
+  const caughtTarget = target && { atLeast: target.minCaught };
+  printRate(`${name}: spam caught`, countVerdicts(spam, 'spam'), spam.length, caughtTarget);
+  printRate(`${name}: spam only suspicious`, countVerdicts(spam, 'suspicious'), spam.length);
+  if (ham.length > 0) {
+    const blockedTarget = target && { atMost: target.maxBlocked };
+    printRate(`${name}: ham blocked`, countVerdicts(ham, 'spam'), ham.length, blockedTarget);
+    printRate(`${name}: ham suspicious`, countVerdicts(ham, 'suspicious'), ham.length);
+  }
+}
+
+function printSection(title: string, predictions: Prediction[], targets: Targets = {}): void {
+  console.log(` ${title}`);
+  const publicPredictions = predictions.filter(({ setName }) => PUBLIC_SET_NAMES.includes(setName));
+  printGroup(ALL_PUBLIC_SETS, publicPredictions, targets);
+  for (const name of SET_NAMES) {
+    printGroup(
+      name,
+      predictions.filter(({ setName }) => setName === name),
+      targets,
+    );
+  }
+}
+
+/** The bundled model is trained on every message, so each figure trains a model of its own. */
+export default function evaluateMessageClassifier(dataDirectory: string): void {
+  const messages = readLabelledMessages(dataDirectory);
+  const trainingMessages = messages.filter(({ isHeldOut }) => !isHeldOut);
+  printSection(
+    'Cross-validation on the training part',
+    Array.from({ length: FOLD_COUNT }, (_, index) =>
+      predictMessages(trainingMessages, ({ foldIndex }) => foldIndex === index),
+    ).flat(),
+  );
+  printSection(
+    'Held-out part',
+    predictMessages(messages, ({ isHeldOut }) => isHeldOut),
+    HELD_OUT_TARGETS,
+  );
+  printSection(
+    'Each whole set left out of training',
+    SET_NAMES.flatMap((name) => predictMessages(messages, ({ setName }) => setName === name)),
+  );
+  const { size } = statSync(require.resolve('../../assets/models/spamModel.json'));
+  printFigure('Bundled weights', size / 1000, 'KB', { atMost: 300 });
+}

@@ -1,0 +1,51 @@
+import { createHash } from 'node:crypto';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { readTable } from '../measurement/readTable';
+
+export const PUBLIC_SET_NAMES = ['uci', 'mishra_soni', 'imc25', 'india', 'smishx'];
+export const MODEL_LABELLED_SET_NAME = 'model-labelled';
+export const FOLD_COUNT = 5;
+
+const rowSchema = z.object({ label: z.enum(['ham', 'spam']), text: z.string() });
+
+export interface LabelledMessage {
+  setName: string;
+  text: string;
+  isSpam: boolean;
+  /** True for about 30 % of each set. Features and thresholds were chosen without these. */
+  isHeldOut: boolean;
+  foldIndex: number;
+  /** SHA-256 of `text` in hex. It decides the split, the fold and the training order. */
+  digest: string;
+}
+
+function readMessageSet(setName: string, filePath: string): LabelledMessage[] {
+  return readTable(filePath, rowSchema).map(({ label, text }) => {
+    const digest = createHash('sha256').update(text).digest();
+    return {
+      setName,
+      text,
+      isSpam: label === 'spam',
+      isHeldOut: digest.readUInt8(0) % 10 < 3,
+      foldIndex: digest.readUInt8(1) % FOLD_COUNT,
+      digest: digest.toString('hex'),
+    };
+  });
+}
+
+export function readModelLabelledMessages(): LabelledMessage[] {
+  return readMessageSet(MODEL_LABELLED_SET_NAME, path.join(__dirname, 'modelLabelledMessages.tsv'));
+}
+
+/** Reads `<dataDirectory>/sms/<set>.tsv` and the model-labelled set, in a fixed shuffled order. */
+export function readLabelledMessages(dataDirectory: string): LabelledMessage[] {
+  return [
+    ...PUBLIC_SET_NAMES.flatMap((setName) =>
+      readMessageSet(setName, path.join(dataDirectory, 'sms', `${setName}.tsv`)),
+    ),
+    ...readModelLabelledMessages(),
+  ].sort((first, second) => (first.digest < second.digest ? -1 : 1));
+}
