@@ -1,3 +1,11 @@
+import type { Clipboard } from './clipboard';
+import type { ContactDirectory } from './contactDirectory';
+import type { NotificationSource } from './notificationSource';
+import type { SummaryNotifier } from './summaryNotifier';
+
 export interface SpamPorts {
-  notificationSource: object | null;
+  clipboard: Clipboard;
+  contactDirectory: ContactDirectory | null;
+  notificationSource: NotificationSource | null;
+  summaryNotifier: SummaryNotifier | null;
 }
