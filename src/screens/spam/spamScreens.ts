@@ -1,1 +1,7 @@
-export const spamScreens = {};
+import ScamCheckScreen from './ScamCheckScreen';
+import SpamFilterScreen from './SpamFilterScreen';
+
+export const spamScreens = {
+  SpamFilter: SpamFilterScreen,
+  ScamCheck: ScamCheckScreen,
+};

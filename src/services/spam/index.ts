@@ -1,0 +1,2 @@
+export { findLinks } from './messageLinks';
+export { assessMessage } from './scamAssessment';
