@@ -10,6 +10,7 @@ import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../prev
 const READ_DELAY_MS = 40;
 const SLOW_READ_DELAY_MS = 600;
 const BULK_APP_COUNT = 200;
+const ROOTED_PATHS = ['/system/xbin/su', '/var/jb'];
 
 const NETWORKS = {
   'Home Wi-Fi': createWifiConnection({ ssid: 'Home 5G', reportedSecurity: 'wpa3' }),
@@ -103,7 +104,7 @@ function getCheckSection({
         type: 'checkbox',
         label: 'Rooted',
         isChecked: systemInspector.paths.length > 0,
-        onChange: (isRooted) => (systemInspector.paths = isRooted ? ['/system/xbin/su'] : []),
+        onChange: (isRooted) => (systemInspector.paths = isRooted ? ROOTED_PATHS : []),
       },
       {
         type: 'checkbox',
@@ -116,7 +117,8 @@ function getCheckSection({
 }
 
 export const scanPreview: PreviewFeature = {
-  setUpDevice: ({ packageInventory, wifiInspector }) => {
+  setUpDevice: ({ packageInventory, platform, systemInspector, wifiInspector }) => {
+    systemInspector.platform = platform;
     packageInventory.addApps(Object.values(PREVIEW_APPS));
     for (const app of Object.values({ ...PREVIEW_APPS, ...PREVIEW_THREAT_APPS })) {
       packageInventory.iconUris.set(app.packageName, app.iconUri);

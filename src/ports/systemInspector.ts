@@ -1,11 +1,12 @@
 export interface SystemQuery {
-  paths: string[];
+  androidPaths: string[];
+  iosPaths: string[];
   packageNames: string[];
 }
 
-export interface AndroidSystemState {
+interface AndroidSystemState {
   platform: 'android';
-  /** Those of `SystemQuery.paths` that exist. */
+  /** Those of `SystemQuery.androidPaths` that exist. */
   existingPaths: string[];
   /** Those of `SystemQuery.packageNames` that are installed. */
   installedPackageNames: string[];
@@ -15,7 +16,15 @@ export interface AndroidSystemState {
   mountTable: string;
 }
 
-export type SystemState = AndroidSystemState | { platform: 'ios'; isJailbroken: boolean };
+interface IosSystemState {
+  platform: 'ios';
+  /** Those of `SystemQuery.iosPaths` that exist. */
+  existingPaths: string[];
+  /** The dynamic libraries that are loaded into this process. */
+  libraryPaths: string[];
+}
+
+export type SystemState = AndroidSystemState | IosSystemState;
 
 export interface SystemInspector {
   readSystemState(query: SystemQuery): Promise<SystemState>;

@@ -10,15 +10,11 @@ const stateSchema = z.object({
   mountTable: z.string(),
 });
 
-/**
- * jail-monkey 3.0.0 cannot report separate indicators under the New Architecture: its
- * `rootedDetectionMethods` casts a map to Boolean.
- */
 export function createSystemInspector(binding: PackagesBinding): SystemInspector {
   return {
-    readSystemState: async ({ paths, packageNames }) => ({
+    readSystemState: async ({ androidPaths, packageNames }) => ({
       platform: 'android',
-      ...stateSchema.parse(await binding.readSystemState(paths, packageNames)),
+      ...stateSchema.parse(await binding.readSystemState(androidPaths, packageNames)),
     }),
   };
 }

@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import JailMonkey from 'jail-monkey';
 
 import { createSystemInspector } from './systemInspector';
 import { createWifiInspector } from './wifiInspector';
@@ -18,7 +17,7 @@ export function createIosScanPorts(core: CorePorts): ScanPorts {
     bundledSignatures,
     packageInventory: null,
     signatureSource,
-    systemInspector: createSystemInspector(JailMonkey),
+    systemInspector: createSystemInspector(getIosDevice()),
     wifiInspector: createWifiInspector(getIosDevice()),
   };
 }

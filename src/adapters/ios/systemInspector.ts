@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
+import type { IosDevice } from '../../../modules/lapwing/src/iosDevice';
 import type { SystemInspector } from '../../ports/systemInspector';
 
-export function createSystemInspector(jailMonkey: { isJailBroken(): unknown }): SystemInspector {
+const stateSchema = z.object({
+  existingPaths: z.array(z.string()),
+  libraryPaths: z.array(z.string()),
+});
+
+export function createSystemInspector(device: Pick<IosDevice, 'readSystemState'>): SystemInspector {
   return {
-    readSystemState: async () => ({
+    readSystemState: async ({ iosPaths }) => ({
       platform: 'ios',
-      isJailbroken: await z.boolean().parseAsync(jailMonkey.isJailBroken()),
+      ...stateSchema.parse(await device.readSystemState(iosPaths)),
     }),
   };
 }

@@ -198,6 +198,11 @@ export const scan = {
         found: 'Jailbreak files or tools are present',
         clear: 'No traces found',
       },
+      injectedLibrary: {
+        name: 'Added code',
+        found: 'A jailbreak tool is running inside this app',
+        clear: 'None found',
+      },
     },
   },
   wifi: {

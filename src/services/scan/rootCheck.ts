@@ -6,6 +6,7 @@ export const ROOT_INDICATORS = [
   'testKeys',
   'writableSystem',
   'jailbreak',
+  'injectedLibrary',
 ] as const;
 
 export interface RootFinding {
@@ -15,7 +16,7 @@ export interface RootFinding {
 
 /** BusyBox and developer options are not asked about: stock phones have them too. */
 export const ROOT_QUERY: SystemQuery = {
-  paths: [
+  androidPaths: [
     '/data/local/bin/su',
     '/data/local/su',
     '/data/local/xbin/su',
@@ -28,6 +29,16 @@ export const ROOT_QUERY: SystemQuery = {
     '/system_ext/bin/su',
     '/vendor/bin/su',
   ],
+  iosPaths: [
+    '/Applications/Cydia.app',
+    '/Applications/Sileo.app',
+    '/Applications/Zebra.app',
+    '/Library/MobileSubstrate',
+    '/etc/apt',
+    '/private/var/lib/apt',
+    '/var/binpack',
+    '/var/jb',
+  ],
   packageNames: [
     'com.kingroot.kinguser',
     'com.koushikdutta.superuser',
@@ -37,6 +48,10 @@ export const ROOT_QUERY: SystemQuery = {
     'me.weishu.kernelsu',
   ],
 };
+
+/** The libraries through which jailbreaks load their extensions into apps. */
+const INJECTED_LIBRARY_PATTERN =
+  /\/(MobileSubstrate|CydiaSubstrate|TweakInject|libellekit|libhooker|libsubstitute|systemhook)\b/;
 
 const SYSTEM_MOUNT_POINTS = ['/', '/system', '/vendor'];
 /** A root file system in memory is writable on some stock phones. */
@@ -54,7 +69,13 @@ function isWritableSystemMount(line: string): boolean {
 /** Returns one finding for each indicator that the platform has. */
 export function assessSystemState(state: SystemState): RootFinding[] {
   if (state.platform === 'ios') {
-    return [{ indicator: 'jailbreak', isFound: state.isJailbroken }];
+    return [
+      { indicator: 'jailbreak', isFound: state.existingPaths.length > 0 },
+      {
+        indicator: 'injectedLibrary',
+        isFound: state.libraryPaths.some((path) => INJECTED_LIBRARY_PATTERN.test(path)),
+      },
+    ];
   }
   return [
     { indicator: 'suBinary', isFound: state.existingPaths.length > 0 },

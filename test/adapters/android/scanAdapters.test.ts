@@ -100,7 +100,7 @@ describe('createWifiInspector', () => {
 });
 
 describe('createSystemInspector', () => {
-  const QUERY = { paths: ['/sbin/su'], packageNames: ['a.b'] };
+  const QUERY = { androidPaths: ['/sbin/su'], packageNames: ['a.b'] };
 
   it('passes the query to the binding', async () => {
     const readSystemState = async (existingPaths, installedPackageNames) => ({

@@ -26,14 +26,18 @@ it('resolves to null without Wi-Fi', async () => {
   expect(await readConnection(null)).toBeNull();
 });
 
-it('reports a jailbreak', async () => {
-  const inspector = createSystemInspector({ isJailBroken: () => true });
+it('asks only for the iOS paths', async () => {
+  const inspector = createSystemInspector({
+    readSystemState: async (paths) => ({ existingPaths: paths, libraryPaths: [] }),
+  });
 
-  expect(await inspector.readSystemState()).toEqual({ platform: 'ios', isJailbroken: true });
+  const state = await inspector.readSystemState({ androidPaths: ['/su'], iosPaths: ['/var/jb'] });
+
+  expect(state).toEqual({ platform: 'ios', existingPaths: ['/var/jb'], libraryPaths: [] });
 });
 
-it('rejects when the jailbreak library gives no answer', async () => {
-  const inspector = createSystemInspector({ isJailBroken: () => undefined });
+it('rejects a system state without libraryPaths', async () => {
+  const inspector = createSystemInspector({ readSystemState: async () => ({ existingPaths: [] }) });
 
-  await expect(inspector.readSystemState()).rejects.toThrow('boolean');
+  await expect(inspector.readSystemState({ iosPaths: [] })).rejects.toThrow('libraryPaths');
 });

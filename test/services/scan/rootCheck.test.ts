@@ -1,6 +1,12 @@
 import { assessSystemState, ROOT_QUERY } from '../../../src/services/scan/rootCheck';
 import { FakeSystemInspector } from '../../fakes/fakeSystemInspector';
 
+async function findIndicators(platform, overrides) {
+  const inspector = Object.assign(new FakeSystemInspector(), { platform }, overrides);
+  const findings = assessSystemState(await inspector.readSystemState(ROOT_QUERY));
+  return findings.filter(({ isFound }) => isFound).map(({ indicator }) => indicator);
+}
+
 it.each([
   ['a stock phone', [], {}],
   [
@@ -23,18 +29,15 @@ it.each([
   ['test-keys', ['testKeys'], { buildTags: 'debug,test-keys' }],
   ['a writable system', ['writableSystem'], { mountTable: '/dev/a /system ext4 rw,seclabel 0 0' }],
   ['a writable system as root', ['writableSystem'], { mountTable: '/dev/a / ext4 rw 0 0' }],
-])('finds for %s the indicators %j', async (_description, expected, overrides) => {
-  const inspector = Object.assign(new FakeSystemInspector(), overrides);
-
-  const findings = assessSystemState(await inspector.readSystemState(ROOT_QUERY));
-
-  expect(findings.filter(({ isFound }) => isFound).map(({ indicator }) => indicator)).toEqual(
-    expected,
-  );
+])('finds on Android, for %s, the indicators %j', async (_description, expected, overrides) => {
+  expect(await findIndicators('android', overrides)).toEqual(expected);
 });
 
-it('has the jailbreak as its only finding on iOS', () => {
-  expect(assessSystemState({ platform: 'ios', isJailbroken: true })).toEqual([
-    { indicator: 'jailbreak', isFound: true },
-  ]);
+it.each([
+  ['a stock phone', [], {}],
+  ['a rootless jailbreak', ['jailbreak'], { paths: ['/var/jb'] }],
+  ['a package manager', ['jailbreak'], { paths: ['/Applications/Sileo.app'] }],
+  ['a hidden jailbreak', ['injectedLibrary'], { libraryPaths: ['/usr/lib/systemhook.dylib'] }],
+])('finds on iOS, for %s, the indicators %j', async (_description, expected, overrides) => {
+  expect(await findIndicators('ios', overrides)).toEqual(expected);
 });
