@@ -5,9 +5,15 @@ export const PACKAGE_ROLES = ['app', 'essential', 'installer', 'lapwing', 'setti
 /** `essential`: the current launcher, the dialer or an emergency app. */
 export type PackageRole = (typeof PACKAGE_ROLES)[number];
 
+export const WINDOW_MODES = ['fullScreen', 'partial', 'pictureInPicture'] as const;
+
+/** `partial`: a floating window, one side of a split screen, or a dialog. */
+export type WindowMode = (typeof WINDOW_MODES)[number];
+
 export interface AppWindow {
   packageName: string;
   role: PackageRole;
+  mode: WindowMode;
   /** The activity's class; null for a dialog, and until the system has named it. */
   activityName: string | null;
   /** The protected apps whose labels the window shows. Only the installer and Settings are read. */
@@ -47,6 +53,8 @@ export interface WindowMonitor {
   getPackageRoles(): Partial<Record<string, PackageRole>>;
   getStoredPolicy(): LockPolicy;
   storePolicy(policy: LockPolicy): void;
+  /** A window whose `activityName` matches is never covered. Java must accept the same syntax. */
+  storeCallActivityPattern(pattern: RegExp): void;
   applyAccess(access: WindowAccess): void;
   openLauncher(): void;
 }

@@ -31,6 +31,7 @@ export function createWindow(packageName: string, overrides: Partial<AppWindow> 
   return {
     packageName,
     role: PACKAGE_ROLES[packageName] ?? 'app',
+    mode: 'fullScreen',
     activityName: null,
     namedPackageNames: [],
     isInLapwingTask: false,
@@ -39,7 +40,10 @@ export function createWindow(packageName: string, overrides: Partial<AppWindow> 
 }
 
 export function createUninstallWindow(packageName: string): AppWindow {
-  return createWindow(SYSTEM_PACKAGES.installer, { namedPackageNames: [packageName] });
+  return createWindow(SYSTEM_PACKAGES.installer, {
+    mode: 'partial',
+    namedPackageNames: [packageName],
+  });
 }
 
 export function createAdminWindow(): AppWindow {
@@ -55,6 +59,7 @@ export class FakeWindowMonitor implements WindowMonitor {
   private otherWindows = [createWindow(SYSTEM_PACKAGES.launcher)];
   private floatingWindows: AppWindow[] = [];
   private policy: LockPolicy = { lockedPackageNames: [], protectedPackageNames: [] };
+  private callActivityPattern: RegExp | null = null;
   private access = NO_ACCESS;
   private readonly core: CoreFakes;
   private readonly windowEmitter = createEmitter<void>();
@@ -100,6 +105,10 @@ export class FakeWindowMonitor implements WindowMonitor {
 
   storePolicy(policy: LockPolicy): void {
     this.policy = policy;
+  }
+
+  storeCallActivityPattern(pattern: RegExp): void {
+    this.callActivityPattern = pattern;
   }
 
   applyAccess(access: WindowAccess): void {
@@ -151,6 +160,7 @@ export class FakeWindowMonitor implements WindowMonitor {
     );
     return this.getWindows()
       .filter((window) => window.role !== 'essential')
+      .filter((window) => !this.callActivityPattern?.test(window.activityName ?? ''))
       .map((window) => window.packageName)
       .filter((name) => lockedNames.includes(name) || blockedPackageNames.includes(name));
   }

@@ -42,6 +42,17 @@ export async function startWithLocks() {
   return app;
 }
 
+export async function startAtPrompt() {
+  const app = await startWithLocks();
+  await openApp(app, BROWSER);
+  return app;
+}
+
+export async function showFloatingWindows({ device }: TestApp, ...windows: AppWindow[]) {
+  device.windowMonitor.showFloatingWindows(windows);
+  await flushPromises();
+}
+
 export async function showWindows({ device }: TestApp, ...windows: AppWindow[]) {
   device.windowMonitor.showWindows(windows);
   await flushPromises();
@@ -60,6 +71,11 @@ export async function cycleScreen({ device }: TestApp) {
 
 export function getPrompt({ store }: TestApp) {
   return selectLockState(store.getState()).prompt;
+}
+
+/** Returns the package that a prompt on screen asks about; otherwise null. */
+export function getShownPromptName(app: TestApp) {
+  return app.device.appLifecycle.isForeground() ? (getPrompt(app)?.packageName ?? null) : null;
 }
 
 export function getVisibleNames({ device }: TestApp) {

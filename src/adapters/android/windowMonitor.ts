@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { NativeEventQueue } from './eventQueue';
 import type { AccessibilityBinding } from '../../../modules/lapwing/src/accessibility';
 import type { Subscribe } from '../../ports/subscription';
-import { PACKAGE_ROLES, type WindowMonitor } from '../../ports/windowMonitor';
+import { PACKAGE_ROLES, WINDOW_MODES, type WindowMonitor } from '../../ports/windowMonitor';
 
 const roleSchema = z.enum(PACKAGE_ROLES);
 const rolesSchema = z.record(z.string(), roleSchema);
@@ -12,6 +12,7 @@ export const windowsSchema = z.array(
   z.object({
     packageName: z.string(),
     role: roleSchema,
+    mode: z.enum(WINDOW_MODES),
     activityName: z.string().nullable(),
     namedPackageNames: z.array(z.string()),
     isInLapwingTask: z.boolean(),
@@ -40,6 +41,7 @@ export function createWindowMonitor(
     getStoredPolicy: () => policySchema.parse(binding.getStoredPolicy()),
     storePolicy: (policy) =>
       binding.storePolicy(policy.lockedPackageNames, policy.protectedPackageNames),
+    storeCallActivityPattern: (pattern) => binding.storeCallActivityPattern(pattern.source),
     applyAccess: (access) =>
       binding.applyAccess(access.grantedPackageNames, access.blockedPackageNames),
     openLauncher: () => binding.openLauncher(),

@@ -11,7 +11,7 @@ export const appLock = {
     all: 'All apps',
   },
   footnote:
-    'An app locks again when the screen turns off, or 30 seconds after you leave it. Calls and the home screen are never locked. Notifications and previews in Recents stay visible.',
+    'An app locks again when the screen turns off, or 30 seconds after you leave it. Phone calls and the home screen are never locked. Notifications and previews in Recents stay visible.',
   permissions: {
     accessibility: 'No app is locked until you turn on Lapwing in Accessibility.',
     overlay: 'Let Lapwing appear over other apps to ask for your PIN.',

@@ -11,6 +11,9 @@ import type { AppWindow, WindowAccess } from '../../ports/windowMonitor';
 
 export const GRANT_TIMEOUT_MS = 30 * SECOND_MS;
 
+/** How long the launcher, and the windows that stay beside it, can take to replace a prompt. */
+const LAUNCHER_TRANSITION_MS = 2 * SECOND_MS;
+
 interface Grant extends LockTarget {
   /** In monotonic time; null while the target is on screen. */
   expiresAtMs: number | null;
@@ -26,6 +29,8 @@ export interface LockState {
   prompt: LockTarget | null;
   /** Increases each time a prompt must come to the front, also for the same target. */
   promptCount: number;
+  /** The monotonic time of the last cancellation. */
+  cancelledAtMs: number | null;
 }
 
 export type LockEvent =
@@ -52,13 +57,20 @@ export const INITIAL_LOCK_STATE: LockState = {
   grants: [],
   prompt: null,
   promptCount: 0,
+  cancelledAtMs: null,
 };
 
 function getBlockedTargets(state: LockState): VisibleTarget[] {
   return state.visibleTargets.filter(
     (target) =>
-      target.windowPackageName !== state.exemptPackageName && !includesTarget(state.grants, target),
+      !target.isCallScreen &&
+      target.windowPackageName !== state.exemptPackageName &&
+      !includesTarget(state.grants, target),
   );
+}
+
+function findNextTarget(state: LockState): VisibleTarget | undefined {
+  return getBlockedTargets(state).find((target) => target.windowMode !== 'pictureInPicture');
 }
 
 function removeExpiredGrants(state: LockState, nowMs: number): LockState {
@@ -99,23 +111,41 @@ function findExemptPackageName(
   return page?.packageName ?? null;
 }
 
-/**
- * Only a target that has just become blocked prompts. One that stays on screen after a cancellation,
- * as a floating window does, stays covered without prompting in a loop.
- */
-function updatePrompt(previousState: LockState, state: LockState): LockState {
+/** A window that outlasts the Home action would prompt in a loop, so it is only covered. */
+function shouldPromptOnArrival(target: VisibleTarget, state: LockState, nowMs: number): boolean {
+  switch (target.windowMode) {
+    case 'fullScreen':
+      return true;
+    case 'partial':
+      return state.cancelledAtMs === null || nowMs - state.cancelledAtMs >= LAUNCHER_TRANSITION_MS;
+    case 'pictureInPicture':
+      return false;
+  }
+}
+
+function updatePrompt(previousState: LockState, state: LockState, nowMs: number): LockState {
   if (state.prompt !== null && state.isLapwingVisible) {
     return state;
   }
   const previousTargets = getBlockedTargets(previousState);
   const blockedTargets = getBlockedTargets(state);
-  const newTarget = blockedTargets.find((target) => !includesTarget(previousTargets, target));
-  if (newTarget !== undefined || state.prompt === null) {
+  const newTarget = blockedTargets.find(
+    (target) =>
+      !includesTarget(previousTargets, target) && shouldPromptOnArrival(target, state, nowMs),
+  );
+  if (newTarget !== undefined) {
     return openPrompt(state, newTarget);
   }
   const isPromptPending =
-    !previousState.isLapwingVisible && includesTarget(blockedTargets, state.prompt);
-  return isPromptPending ? state : { ...state, prompt: null };
+    state.prompt !== null &&
+    !previousState.isLapwingVisible &&
+    includesTarget(blockedTargets, state.prompt);
+  if (isPromptPending || state.isLapwingVisible) {
+    return state;
+  }
+  // A window can be maximized, and a gesture can report it before Lapwing has left the screen.
+  const fullScreenTarget = blockedTargets.find((target) => target.windowMode === 'fullScreen');
+  return openPrompt({ ...state, prompt: null }, fullScreenTarget);
 }
 
 function applyWindows(state: LockState, windows: AppWindow[], context: LockContext): LockState {
@@ -125,14 +155,16 @@ function applyWindows(state: LockState, windows: AppWindow[], context: LockConte
   const targets = windows.flatMap((window) => findTargets(window, context.lockedPackageNames));
   // Under a modal window, such as a manufacturer's fingerprint prompt, only that one is reported.
   const isLapwingBeneath = state.isLapwingVisible && context.isLapwingForeground;
-  return updatePrompt(state, {
+  const nextState = {
     visibleTargets: targets,
     isLapwingVisible: isLapwingBeneath || windows.some((window) => window.role === 'lapwing'),
     exemptPackageName: findExemptPackageName(state, windows, context),
     grants: updateGrantTimeouts(state.grants, targets, context.nowMs),
     prompt: state.prompt,
     promptCount: state.promptCount,
-  });
+    cancelledAtMs: state.cancelledAtMs,
+  };
+  return updatePrompt(state, nextState, context.nowMs);
 }
 
 function grantAccess(state: LockState, target: LockTarget, nowMs: number): LockState {
@@ -146,7 +178,7 @@ function grantAccess(state: LockState, target: LockTarget, nowMs: number): LockS
     grants: updateGrantTimeouts(grants, state.visibleTargets, nowMs),
     prompt: null,
   };
-  return openPrompt(grantedState, getBlockedTargets(grantedState)[0]);
+  return openPrompt(grantedState, findNextTarget(grantedState));
 }
 
 /** The whole lock decision, for App Lock and Uninstall Guard. */
@@ -162,9 +194,9 @@ export function reduceLockState(
     case 'authenticated':
       return grantAccess(state, event.target, context.nowMs);
     case 'cancelled':
-      return { ...state, prompt: null };
+      return { ...state, prompt: null, cancelledAtMs: context.nowMs };
     case 'unlockRequested':
-      return openPrompt(state, getBlockedTargets(state)[0]);
+      return openPrompt(state, findNextTarget(state));
     case 'screenOff':
     case 'connectionChanged':
       // Closing the prompt would put the locked app back in front.

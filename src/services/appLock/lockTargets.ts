@@ -1,4 +1,4 @@
-import type { AppWindow, PackageRole } from '../../ports/windowMonitor';
+import type { AppWindow, PackageRole, WindowMode } from '../../ports/windowMonitor';
 
 /** What a prompt asks about and a grant opens: a locked app, or the removal of a protected app. */
 export interface LockTarget {
@@ -9,6 +9,8 @@ export interface LockTarget {
 export interface VisibleTarget extends LockTarget {
   /** The owner of the window: for an uninstall screen, the installer or Settings. */
   windowPackageName: string;
+  windowMode: WindowMode;
+  isCallScreen: boolean;
 }
 
 /** They draw over an app without replacing it: panels, permission dialogs, the share sheet. */
@@ -23,6 +25,10 @@ const SYSTEM_UI_PACKAGE_NAMES = new Set([
 
 /** Class names are the same in every system language, unlike the text of a button. */
 const REMOVAL_ACTIVITY_PATTERN = /Uninstall|InstalledAppDetails|DeviceAdminAdd/;
+
+/** A messenger's call screen. Any prefix would also match a screen such as `MarginCallActivity`. */
+export const CALL_ACTIVITY_PATTERN =
+  /(Voip|(\.|Group|In|Incoming|Rtc|Video|Voice)Call)Activity(V\d+)?$/;
 
 export function isSameTarget(left: LockTarget, right: LockTarget): boolean {
   return left.kind === right.kind && left.packageName === right.packageName;
@@ -48,18 +54,31 @@ function isRemovalScreen({ role, activityName }: AppWindow): boolean {
   );
 }
 
+function createVisibleTarget(
+  kind: LockTarget['kind'],
+  packageName: string,
+  window: AppWindow,
+): VisibleTarget {
+  return {
+    kind,
+    packageName,
+    windowPackageName: window.packageName,
+    windowMode: window.mode,
+    isCallScreen: CALL_ACTIVITY_PATTERN.test(window.activityName ?? ''),
+  };
+}
+
 export function findTargets(
   window: AppWindow,
   lockedPackageNames: ReadonlySet<string>,
 ): VisibleTarget[] {
-  const windowPackageName = window.packageName;
   const targets: VisibleTarget[] = [];
-  if (isLockableRole(window.role) && lockedPackageNames.has(windowPackageName)) {
-    targets.push({ kind: 'app', packageName: windowPackageName, windowPackageName });
+  if (isLockableRole(window.role) && lockedPackageNames.has(window.packageName)) {
+    targets.push(createVisibleTarget('app', window.packageName, window));
   }
   if (isRemovalScreen(window)) {
     for (const packageName of window.namedPackageNames) {
-      targets.push({ kind: 'uninstall', packageName, windowPackageName });
+      targets.push(createVisibleTarget('uninstall', packageName, window));
     }
   }
   return targets;

@@ -2,7 +2,11 @@ import isEqual from 'fast-deep-equal';
 
 import { selectLockedPackageNames } from './appLockSelectors';
 import { lockStateChanged, promptClosingStarted, selectLockState } from './appLockSlice';
-import { reduceLockState, type LockEvent } from '../../services/appLock/lockMachine';
+import {
+  reduceLockState,
+  type LockEvent,
+  type LockState,
+} from '../../services/appLock/lockMachine';
 import type { LockTarget } from '../../services/appLock/lockTargets';
 import { selectHasActiveAlarm } from '../alarms/alarmSelectors';
 import { selectIsForeground, selectIsTaskRaised, taskRaised } from '../app/appSlice';
@@ -32,7 +36,8 @@ export function sendLockEvent(event: LockEvent): AppThunk {
       return;
     }
     if (previous.prompt !== null && next.prompt === null) {
-      dispatch(leavePrompt(previous.prompt, event));
+      dispatch(closePrompt(previous.prompt, next, event));
+      return;
     }
     dispatch(lockStateChanged(next));
 
@@ -46,14 +51,19 @@ export function sendLockEvent(event: LockEvent): AppThunk {
 }
 
 /** Keeps the prompt on screen while the activity leaves, so that no other Lapwing screen shows. */
-function leavePrompt(target: LockTarget, event: LockEvent): AppThunk {
+function closePrompt(target: LockTarget, nextState: LockState, event: LockEvent): AppThunk {
   return (dispatch, getState, { ports: { activityControl, windowMonitor } }) => {
-    if (event.type === 'cancelled') {
+    const isCancelled = event.type === 'cancelled';
+    const isRaisedForPrompt = selectIsRaisedForPrompt(getState());
+    if (isCancelled || isRaisedForPrompt) {
       dispatch(promptClosingStarted(target));
+    }
+    // The cover must receive a new grant before the locked app returns to the screen.
+    dispatch(lockStateChanged(nextState));
+    if (isCancelled) {
       // Moving the task back would reveal the locked app beneath it.
       windowMonitor?.openLauncher();
-    } else if (selectIsRaisedForPrompt(getState())) {
-      dispatch(promptClosingStarted(target));
+    } else if (isRaisedForPrompt) {
       activityControl?.moveToBack();
     }
   };

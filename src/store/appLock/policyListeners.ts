@@ -11,6 +11,7 @@ import {
 } from './uninstallGuardSlice';
 import type { PackageInventory } from '../../ports/packageInventory';
 import type { LockPolicy, WindowMonitor } from '../../ports/windowMonitor';
+import { CALL_ACTIVITY_PATTERN } from '../../services/appLock/lockTargets';
 import { logError } from '../../utils/logError';
 import { guardDemandChanged } from '../guard/guardSlice';
 import type { ListenerContext } from '../types';
@@ -58,6 +59,7 @@ export function startPolicyListeners(
     }),
   );
 
+  windowMonitor.storeCallActivityPattern(CALL_ACTIVITY_PATTERN);
   restorePolicy(context, windowMonitor.getStoredPolicy(), ownPackageName);
   watchState(selectPolicy, (policy) => {
     windowMonitor.storePolicy(policy);

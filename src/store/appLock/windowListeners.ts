@@ -44,10 +44,16 @@ export function startWindowListeners(
   windowMonitor: WindowMonitor,
   screenMonitor: ScreenMonitor,
 ): void {
-  const { dispatch, runWhile, watchState } = context;
+  const { dispatch, runWhile, startListening, watchState } = context;
   const { clock, scheduler } = context.ports;
 
   windowMonitor.onWindowsChange(() => dispatch(checkWindows()));
+  // After a swipe between apps, the activity can pause later than the last window event.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsForeground(previousState) && !selectIsForeground(state),
+    effect: () => dispatch(checkWindows()),
+  });
   windowMonitor.onUnlockRequest(() => dispatch(sendLockEvent({ type: 'unlockRequested' })));
   windowMonitor.onConnectionChange(() => {
     dispatch(sendLockEvent({ type: 'connectionChanged' }));

@@ -4,6 +4,7 @@ import { createWindowMonitor } from '../../../src/adapters/android/windowMonitor
 const WINDOW = {
   packageName: 'org.example.browser',
   role: 'app',
+  mode: 'fullScreen',
   activityName: null,
   namedPackageNames: [],
   isInLapwingTask: false,
@@ -49,6 +50,14 @@ it('passes the locked names before the protected names', () => {
   });
 
   expect(storePolicy).toHaveBeenCalledWith(['locked'], ['protected']);
+});
+
+it('passes the call activity pattern without its delimiters', () => {
+  const storeCallActivityPattern = jest.fn();
+
+  createMonitor({ storeCallActivityPattern }).storeCallActivityPattern(/CallActivity$/);
+
+  expect(storeCallActivityPattern).toHaveBeenCalledWith('CallActivity$');
 });
 
 it('passes the granted names before the blocked names', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { WINDOW_MODES } from '../../../src/ports/windowMonitor';
 import {
   getWindowAccess,
   INITIAL_LOCK_STATE,
@@ -19,7 +20,14 @@ const screenArbitrary = fc.shuffledSubarray(
 );
 const stepsArbitrary = fc.array(
   fc.oneof(
-    { weight: 6, arbitrary: screenArbitrary.map((names) => ({ type: 'showWindows', names })) },
+    {
+      weight: 6,
+      arbitrary: fc.record({
+        type: fc.constant('showWindows'),
+        names: screenArbitrary,
+        mode: fc.constantFrom('fullScreen', ...WINDOW_MODES),
+      }),
+    },
     { weight: 4, arbitrary: lockedNameArbitrary.map((name) => ({ type: 'authenticate', name })) },
     {
       weight: 3,
@@ -39,10 +47,15 @@ const stepsArbitrary = fc.array(
   { minLength: 10, maxLength: 30 },
 );
 
+function isAppWindowStep(step) {
+  return step.type === 'showWindows' && step.names.some((name) => name !== systemUi);
+}
+
 /** The rules for a grant, written independently of the state machine. */
 class GrantModel {
   nowMs = 0;
   onScreenNames = [];
+  windowMode = 'fullScreen';
   lastSeenTimesMs = new Map();
 
   hasGrant(name) {
@@ -56,8 +69,9 @@ class GrantModel {
   }
 
   applyStep(step, promptName) {
-    if (step.type === 'showWindows' && step.names.some((name) => name !== systemUi)) {
+    if (isAppWindowStep(step)) {
       this.onScreenNames = step.names;
+      this.windowMode = step.mode;
       this.advanceTime(0);
     } else if (step.type === 'authenticate' && step.name === promptName) {
       this.lastSeenTimesMs.set(step.name, this.nowMs);
@@ -72,11 +86,11 @@ class GrantModel {
   }
 }
 
-function createWindowsEvent(names) {
-  return { type: 'windowsChanged', windows: names.map((name) => createWindow(name)) };
+function createWindowsEvent(names, mode) {
+  return { type: 'windowsChanged', windows: names.map((name) => createWindow(name, { mode })) };
 }
 
-function applyStep(state, step, { nowMs, onScreenNames }) {
+function applyStep(state, step, { nowMs, onScreenNames, windowMode }) {
   const context = {
     nowMs,
     lockedPackageNames: new Set(LOCKED_NAMES),
@@ -85,7 +99,7 @@ function applyStep(state, step, { nowMs, onScreenNames }) {
   };
   switch (step.type) {
     case 'showWindows':
-      return reduceLockState(state, createWindowsEvent(step.names), context);
+      return reduceLockState(state, createWindowsEvent(step.names, step.mode), context);
     case 'authenticate': {
       const target = { kind: 'app', packageName: step.name };
       return reduceLockState(state, { type: 'authenticated', target }, context);
@@ -93,7 +107,11 @@ function applyStep(state, step, { nowMs, onScreenNames }) {
     case 'advanceTime':
       return step.isTimerLate ? state : reduceLockState(state, { type: 'timeElapsed' }, context);
     case 'restart':
-      return reduceLockState(INITIAL_LOCK_STATE, createWindowsEvent(onScreenNames), context);
+      return reduceLockState(
+        INITIAL_LOCK_STATE,
+        createWindowsEvent(onScreenNames, windowMode),
+        context,
+      );
     default:
       return reduceLockState(state, step, context);
   }
@@ -111,12 +129,18 @@ function observeSteps(steps) {
     return LOCKED_NAMES.map((name) => ({
       wasOnScreen: previousNames.includes(name),
       isOnScreen: model.onScreenNames.includes(name),
+      isFullScreen: model.windowMode === 'fullScreen',
+      isReportedWithoutLapwing: isAppWindowStep(step) && !step.names.includes(OWN_PACKAGE_NAME),
       hasGrant: model.hasGrant(name),
       isCovered: !grantedPackageNames.includes(name) || blockedPackageNames.includes(name),
       isPromptTarget: state.prompt?.packageName === name,
       hasAnyPrompt: state.prompt !== null,
     }));
   });
+}
+
+function isMissingPrompt(app) {
+  return app.isOnScreen && app.isFullScreen && !app.hasGrant && !app.hasAnyPrompt;
 }
 
 function findCounterexample(isViolation) {
@@ -133,8 +157,12 @@ describe('10,000 sequences of window, screen, timeout, restart and authenticatio
     ['prompt during a valid grant', (app) => app.isPromptTarget && app.hasGrant],
     ['cover an app during a valid grant', (app) => app.isCovered && app.hasGrant],
     [
-      'open a locked app without a prompt',
-      (app) => app.isOnScreen && !app.wasOnScreen && !app.hasGrant && !app.hasAnyPrompt,
+      'open a locked app in full screen without a prompt',
+      (app) => isMissingPrompt(app) && !app.wasOnScreen,
+    ],
+    [
+      'leave a locked app in full screen without a prompt',
+      (app) => isMissingPrompt(app) && app.isReportedWithoutLapwing,
     ],
   ])('never %s', (_title, isViolation) => {
     expect(findCounterexample(isViolation)).toBeNull();

@@ -92,6 +92,18 @@ describe('a stored pattern', () => {
     expect(await submitTestPattern(app, BROWSER)).toBe('accepted');
   });
 
+  it('stays below the 2,048-byte limit of a keystore entry among 20 others', async () => {
+    const { device, store } = await startWithLocks();
+
+    for (let index = 0; index < 20; index += 1) {
+      const app = { packageName: `com.example.app${index}`, label: 'App' };
+      await store.dispatch(savePatternLock(app, TEST_PATTERN));
+    }
+
+    const entrySizes = [...device.keystore.entries.values()].map((text) => Buffer.byteLength(text));
+    expect(Math.max(...entrySizes)).toBeLessThan(2048);
+  });
+
   it('is deleted with its last lock', async () => {
     const { device, store } = await startWithLocks();
 

@@ -11,29 +11,21 @@ import {
   BROWSER,
   cycleScreen,
   getPrompt,
+  getShownPromptName,
   getVisibleNames,
   NOTES,
   openApp,
   SETTINGS,
+  showFloatingWindows,
   showWindows,
+  startAtPrompt,
   startWithLocks,
   submitPin,
   WALLET,
 } from '../../support/appLock';
-import { flushPromises, launchApp, restartApp } from '../../support/startApp';
+import { launchApp, restartApp } from '../../support/startApp';
 
 const { dialer, launcher, systemUi } = SYSTEM_PACKAGES;
-
-/** Returns the package that a prompt on screen asks about; otherwise null. */
-function getShownPromptName(app) {
-  return app.device.appLifecycle.isForeground() ? (getPrompt(app)?.packageName ?? null) : null;
-}
-
-async function startAtPrompt() {
-  const app = await startWithLocks();
-  await openApp(app, BROWSER);
-  return app;
-}
 
 async function startInBrowser() {
   const app = await startAtPrompt();
@@ -142,8 +134,7 @@ describe('a prompt', () => {
     const modalWindows = [createWindow('com.example.fingerprint')];
     jest.spyOn(app.device.windowMonitor, 'getWindows').mockReturnValue(modalWindows);
 
-    app.device.windowMonitor.showFloatingWindows(modalWindows);
-    await flushPromises();
+    await showFloatingWindows(app, ...modalWindows);
 
     expect(getShownPromptName(app)).toBe(BROWSER);
   });
@@ -236,40 +227,6 @@ describe('a grant', () => {
     await openApp(app, WALLET);
 
     expect(getShownPromptName(app)).toBe(WALLET);
-  });
-});
-
-describe('a locked app beside another window', () => {
-  async function cancelFloatingPrompt() {
-    const app = await startWithLocks();
-    await openApp(app, NOTES);
-    app.device.windowMonitor.showFloatingWindows([createWindow(BROWSER)]);
-    await flushPromises();
-    app.store.dispatch(cancelPrompt());
-    await app.advanceTime(5000);
-    return app;
-  }
-
-  it('prompts for each half of a split screen', async () => {
-    const app = await startWithLocks();
-    await showWindows(app, createWindow(BROWSER), createWindow(WALLET));
-
-    await submitPin(app);
-
-    expect(getShownPromptName(app)).toBe(WALLET);
-  });
-
-  it('stays covered, with the launcher usable, after a cancellation', async () => {
-    expect(getVisibleNames(await cancelFloatingPrompt())).toEqual([launcher]);
-  });
-
-  it('prompts again from the Unlock button of its cover', async () => {
-    const app = await cancelFloatingPrompt();
-
-    app.device.windowMonitor.pressCoverUnlock();
-    await flushPromises();
-
-    expect(getShownPromptName(app)).toBe(BROWSER);
   });
 });
 
