@@ -21,8 +21,13 @@ const SPAM_THRESHOLDS = {
 };
 /** A message this far below its spam threshold is still suspicious. */
 const SUSPICIOUS_MARGIN = 0.4;
-/** These scams read like personal messages, so they deserve a warning at any score. */
-const DECISIVE_SIGNS: WarningSign[] = ['codeRequest', 'relativeInNeed', 'untraceablePayment'];
+/** These can hide in the wording of a personal message or a code, so they warn at any score. */
+const DECISIVE_SIGNS: WarningSign[] = [
+  'codeRequest',
+  'relativeInNeed',
+  'untraceablePayment',
+  'unusualLink',
+];
 
 /** False for a lone link or number, which gives the model nothing to judge. */
 function hasWording({ words }: ParsedMessage): boolean {

@@ -18,14 +18,14 @@ const RESPONSE_TOPICS: Topic[] = ['link', 'phone', 'shortCode'];
 const BAIT_TOPICS: Topic[] = ['action', 'denial', 'parcel', 'claim', 'threat', 'fraud'];
 
 /** "OTP to redeem your reward" names a prize, but offers no way to act on it. */
-function hasUsableLure({ topics }: ParsedMessage, signs: WarningSign[]): boolean {
+function hasUsableLure({ topics, words }: ParsedMessage, signs: WarningSign[]): boolean {
   if (signs.includes('codeRequest') || (signs.includes('loan') && topics.has('link'))) {
     return true;
   }
-  return (
-    RESPONSE_TOPICS.some((topic) => topics.has(topic)) &&
-    signs.some((sign) => !HARMLESS_SIGNS.includes(sign))
-  );
+  const offersResponse =
+    RESPONSE_TOPICS.some((topic) => topics.has(topic)) ||
+    words.some((word) => word.startsWith('reply'));
+  return offersResponse && signs.some((sign) => !HARMLESS_SIGNS.includes(sign));
 }
 
 function isOneTimeCode(text: string, { topics }: ParsedMessage): boolean {

@@ -78,6 +78,7 @@ describe('spam', () => {
     `Your code is 123456. ${SCAM}`,
     `${SCAM} Your OTP is 123456. Do not share it.`,
     'You won a £900 prize! Your code is 4412. Do not share it. Call 07700 900123 to claim.',
+    'OTP 123456. You have won Rs 25 lakh lottery. Reply with your bank details to claim.',
     'Your verification code is 5512. Not you? Visit https://helpdesk.example/cancel',
     'Use code 4412 for 50% off in our mega sale. Shop now, offer ends tonight! Reply STOP to opt out',
     'Rs 9,000 debited from A/c XX1234. If not done by you, click http://dispute.example',
@@ -89,7 +90,8 @@ describe('spam', () => {
     ['codeRequest', 'hey can you send me the verification code you just got'],
     ['relativeInNeed', 'hi mum this is my new number x'],
     ['untraceablePayment', 'I need you to buy some gift cards for me today'],
-  ])('warns of %s in the personal tone of %j', (sign, body) => {
+    ['unusualLink', 'Your code is 123456, enter it at secure-bank-login.top'],
+  ])('warns of %s in the harmless tone of %j', (sign, body) => {
     expect(classifyMessage(body).reasons).toContain(sign);
   });
 
