@@ -1,5 +1,6 @@
 import * as FileSystem from 'expo-file-system';
 import * as IntentLauncher from 'expo-intent-launcher';
+import { AssetField } from 'expo-media-library';
 
 import { createAndroidDocumentViewer } from './documentViewer';
 import { createAndroidExternalFiles } from './externalFiles';
@@ -13,7 +14,11 @@ export function createAndroidVaultPorts(core: CorePorts): VaultPorts {
   const binding = getFilesBinding();
   core.permissions.handlers.media = createMediaPermissionHandler();
   return {
-    ...createMediaPorts(createAndroidDocumentViewer(IntentLauncher, FileSystem)),
+    // A downloaded picture has no creation time on Android.
+    ...createMediaPorts(
+      AssetField.MODIFICATION_TIME,
+      createAndroidDocumentViewer(IntentLauncher, FileSystem),
+    ),
     externalFiles: createAndroidExternalFiles(binding, FileSystem.Directory),
     galleryWriter: createAndroidGalleryWriter(binding, core.cryptography),
   };

@@ -48,19 +48,17 @@ export function describeAssetFile(
   };
 }
 
-export function createGallery({
-  fileSystem,
-  imagePicker,
-  mediaLibrary,
-}: GalleryLibraries): Gallery {
+export function createGallery(
+  { fileSystem, imagePicker, mediaLibrary }: GalleryLibraries,
+  sortField: MediaLibrary.AssetField,
+): Gallery {
   const { Directory, Paths } = fileSystem;
   const { Asset, AssetField, MediaType, Query } = mediaLibrary;
   return {
     listAssets: async (limit) => {
       const assets = await new Query()
         .within(AssetField.MEDIA_TYPE, [MediaType.IMAGE, MediaType.VIDEO])
-        // Downloads and screenshots have no creation time on Android.
-        .orderBy({ key: AssetField.MODIFICATION_TIME, ascending: false })
+        .orderBy({ key: sortField, ascending: false })
         .limit(limit)
         .exeForMetadata();
       return assets.map(({ id, filename, mediaType, duration }) => ({

@@ -16,14 +16,14 @@ import type { VaultPorts } from '../../ports/vaultPorts';
 
 /** Creates the vault's ports that Android and iOS share. */
 export function createMediaPorts(
+  gallerySortField: MediaLibrary.AssetField,
   openDocument: MediaViewer['openDocument'],
 ): Pick<VaultPorts, 'gallery' | 'mediaViewer' | 'thumbnailer'> {
   return {
-    gallery: createGallery({
-      fileSystem: FileSystem,
-      imagePicker: ImagePicker,
-      mediaLibrary: MediaLibrary,
-    }),
+    gallery: createGallery(
+      { fileSystem: FileSystem, imagePicker: ImagePicker, mediaLibrary: MediaLibrary },
+      gallerySortField,
+    ),
     mediaViewer: {
       AssetImage: createAssetImage(ExpoImage),
       VideoPlayer: createVideoPlayer(Video),

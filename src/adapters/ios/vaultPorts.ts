@@ -11,7 +11,9 @@ import type { VaultPorts } from '../../ports/vaultPorts';
 import { createMediaPermissionHandler, createMediaPorts } from '../common/mediaPorts';
 
 export function createIosVaultPorts(core: CorePorts): VaultPorts {
-  const mediaPorts = createMediaPorts((uri) => Sharing.shareAsync(uri));
+  const mediaPorts = createMediaPorts(MediaLibrary.AssetField.CREATION_TIME, (uri) =>
+    Sharing.shareAsync(uri),
+  );
   core.permissions.handlers.media = createMediaPermissionHandler();
   return {
     ...mediaPorts,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -31,15 +32,15 @@ export default function ItemGrid({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useWallTime();
+  const todayMs = startOfDay(useWallTime()).getTime();
   const archivedCount = useArchives().reduce((sum, archive) => sum + archive.itemCount, 0);
   const sections = useMemo(() => {
     const datedItems = items.filter((item) => !item.isMetadataLost);
     return [
       { label: t('vault.damagedSection'), items: items.filter((item) => item.isMetadataLost) },
-      ...groupByDay(datedItems, (item) => item.addedAtMs, nowMs),
+      ...groupByDay(datedItems, (item) => item.addedAtMs, todayMs),
     ];
-  }, [items, nowMs, t]);
+  }, [items, todayMs, t]);
 
   const archiveBanner = (
     <View style={styles.banner}>

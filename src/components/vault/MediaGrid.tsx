@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/spacing';
 import { FLOATING_BUTTON_CLEARANCE } from '../FloatingButton';
@@ -62,6 +62,19 @@ export default function MediaGrid<Item>({
     );
   }
 
+  if (rows.length === 0) {
+    // FlashList would not centre its empty component.
+    return (
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.emptyContent}
+      >
+        {header}
+        {emptyState}
+      </ScrollView>
+    );
+  }
   return (
     <View style={styles.grid}>
       <FlashList
@@ -70,7 +83,6 @@ export default function MediaGrid<Item>({
         getItemType={(row) => row.type}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}
-        ListEmptyComponent={emptyState}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
         // New items appear at the top, where anchoring would leave them out of view.
@@ -87,6 +99,7 @@ export default function MediaGrid<Item>({
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: -spacing.large },
   content: { paddingHorizontal: spacing.large, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  emptyContent: { flexGrow: 1 },
   label: { paddingTop: spacing.tiny, paddingBottom: spacing.medium },
   row: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
   cell: { flex: 1, aspectRatio: 1 },

@@ -30,7 +30,7 @@ export default function VaultHeader({
   return (
     <ScreenHeader
       title={t('vault.title')}
-      subtitle={items ? summary : t('vault.rowSubtitle')}
+      subtitle={items ? summary : t('vault.encrypted')}
       onBack={() => navigation.goBack()}
       trailing={
         <View style={styles.buttons}>

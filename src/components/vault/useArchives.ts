@@ -4,7 +4,6 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import type { RestoreSource } from '../../services/vault/restoreSource';
 import { loadArchives } from '../../store/vault/backupThunks';
-import { logError } from '../../utils/logError';
 
 export function useArchives(): RestoreSource[] {
   const dispatch = useAppDispatch();
@@ -12,7 +11,8 @@ export function useArchives(): RestoreSource[] {
   const [archives, setArchives] = useState<RestoreSource[]>([]);
   useEffect(() => {
     if (isVisible) {
-      dispatch(loadArchives()).then(setArchives, logError);
+      // After a storage failure the offer returns with the next visit.
+      dispatch(loadArchives()).then(setArchives, () => setArchives([]));
     }
   }, [dispatch, isVisible]);
   return archives;

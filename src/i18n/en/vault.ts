@@ -5,6 +5,7 @@ export const vault = {
   itemCount_other: '{{count}} items',
   summary_one: '{{count}} item · {{size}}',
   summary_other: '{{count}} items · {{size}}',
+  encrypted: 'Encrypted',
   noItems: 'No items yet',
   emptyTitle: 'Nothing hidden yet',
   emptyMessage: 'Photos, videos and documents you add are encrypted and open only for you.',
@@ -104,8 +105,8 @@ export const vault = {
     noViewer: 'No app on this phone opens this kind of file.',
     tooLarge: 'This file is larger than 2 GB.',
     unreadable: 'It couldn’t be read. Try again.',
-    unverified: 'The copy couldn’t be checked. Try again, or choose another folder.',
-    writeFailed: 'It couldn’t be saved. Check the free space, or choose another folder.',
+    unverified: 'The copy didn’t pass its check. Try again.',
+    writeFailed: 'The storage is full or refused the change. Try again.',
   },
   originals: {
     title_one: 'Delete the original?',

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ChipGroup from '../../components/ChipGroup';
 import EmptyState from '../../components/EmptyState';
 import FloatingButton from '../../components/FloatingButton';
 import Screen from '../../components/Screen';
@@ -11,6 +10,7 @@ import AddSheet from '../../components/vault/AddSheet';
 import GridPlaceholder from '../../components/vault/GridPlaceholder';
 import ItemActions from '../../components/vault/ItemActions';
 import ItemGrid from '../../components/vault/ItemGrid';
+import KindFilter from '../../components/vault/KindFilter';
 import OptionsSheet from '../../components/vault/OptionsSheet';
 import SelectionHeader from '../../components/vault/SelectionHeader';
 import { toggleId } from '../../components/vault/toggleId';
@@ -19,11 +19,9 @@ import TransferOutcome from '../../components/vault/TransferOutcome';
 import { useVault } from '../../components/vault/useVault';
 import VaultHeader from '../../components/vault/VaultHeader';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { filterItems, ITEM_KINDS, type ItemKind } from '../../services/vault/vaultItem';
+import { filterItems, type ItemKind } from '../../services/vault/vaultItem';
 import { openVault } from '../../store/vault/indexThunks';
 import { selectIsTransferring } from '../../store/vault/vaultSlice';
-
-const FILTERS = ['all', ...ITEM_KINDS] as const;
 
 export default function VaultScreen(): ReactElement {
   const { t } = useTranslation();
@@ -88,14 +86,7 @@ export default function VaultScreen(): ReactElement {
       {hasItems && searchText !== null && (
         <SearchField label={t('vault.search')} value={searchText} onChangeText={setSearchText} />
       )}
-      {hasItems && (
-        <ChipGroup
-          label={t('vault.filter.label')}
-          options={FILTERS.map((value) => ({ value, label: t(`vault.filter.${value}`) }))}
-          value={kind}
-          onChange={setKind}
-        />
-      )}
+      {hasItems && <KindFilter kind={kind} onChange={setKind} />}
       <TransferCard />
       {index && (
         <ItemGrid
