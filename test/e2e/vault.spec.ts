@@ -122,6 +122,9 @@ test('the vault explains each failure', async ({ preview }) => {
   await preview.pressButton('OK');
   await preview.checkScreen('vault-error', 'The vault didn’t open');
   await preview.setSimulatorCheckbox('Files fail', false);
+  await preview.setSimulatorCheckbox('Files are slow', true);
   await preview.pressButton('Try again');
+  await preview.checkScreen('vault-loading', /^Encrypted$/);
+  await preview.setSimulatorCheckbox('Files are slow', false);
   await expect(preview.getText(GRID_TEXT)).toBeVisible();
 });

@@ -48,8 +48,9 @@ export function refreshIndex(vault: Vault, newBackup?: BackupRecord): AppThunk<P
 /** Loads the index unless it is loaded or the app is locked. */
 export function openVault(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { index } = dispatch(getVaultSession()).getSnapshot();
-    if (index === null && selectIsUnlocked(getState())) {
+    const session = dispatch(getVaultSession());
+    if (session.getSnapshot().index === null && selectIsUnlocked(getState())) {
+      session.updateSnapshot({ hasOpenFailed: false });
       await dispatch(refreshIndex(dispatch(getUnlockedVault())));
     }
   };
