@@ -114,7 +114,7 @@ export default function VaultScreen(): ReactElement {
         onDismiss={() => setOpenSheet(null)}
       />
       <TransferOutcome />
-      {hasItems && !selectedIds && !isTransferring && (
+      {items.length > 0 && !selectedIds && !isTransferring && (
         <FloatingButton
           icon="add"
           label={t('vault.add.action')}
