@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PermissionNeededCaption from './PermissionNeededCaption';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAppLockStatus } from '../../store/appLock/appLockSelectors';
 import ListRow from '../ListRow';
+import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
 
 export default function AppLockRow(): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import PermissionNeededCaption from './PermissionNeededCaption';
 import { useAppSelector } from '../../hooks/useAppStore';
 import {
   selectUninstallGuardStatus,
@@ -11,6 +10,7 @@ import {
 import { selectUninstallGuard } from '../../store/appLock/uninstallGuardSlice';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
+import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
 
 export default function UninstallGuardRow(): ReactElement {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import {
 import type { Tone } from '../../theme/palette';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
+import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
 
 const STATUS_TONES: Record<MonitorStatus, Tone> = {
   off: 'neutral',
@@ -29,7 +30,7 @@ export default function HardwareMonitorRow(): ReactElement {
     <ListRow
       icon="videocam-outline"
       title={t('hardware.title')}
-      subtitle={t(status === 'limited' ? 'permissions.needed' : 'hardware.sensors.both')}
+      subtitle={status === 'limited' ? <PermissionNeededCaption /> : t('hardware.sensors.both')}
       trailing={
         flaggedCount > 0 ? (
           <Badge tone="unknown" label={t('hardware.flaggedCount', { count: flaggedCount })} />

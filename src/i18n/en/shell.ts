@@ -21,6 +21,17 @@ export const shell = {
   },
   privacy: {
     subtitle: 'Your apps, files and sensors',
+    vaultOnlySubtitle: 'Your private files',
+    metrics: {
+      lockedApps_one: 'Locked app',
+      lockedApps_other: 'Locked apps',
+      noneLocked: '0 of {{lockCount}}',
+      vaultItems_one: 'Vault item',
+      vaultItems_other: 'Vault items',
+      backedUp: 'Backed up',
+      toReview: 'To review',
+      notChecked: 'Not checked',
+    },
     keepPrivate: 'Keep private',
     keepWatch: 'Keep watch',
   },

@@ -5,6 +5,7 @@ import AppLockRow from '../../components/appLock/AppLockRow';
 import UninstallGuardRow from '../../components/appLock/UninstallGuardRow';
 import HardwareMonitorRow from '../../components/hardware/HardwareMonitorRow';
 import ListGroup from '../../components/ListGroup';
+import PrivacyMetrics from '../../components/privacy/PrivacyMetrics';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionLabel from '../../components/SectionLabel';
@@ -15,19 +16,17 @@ import { usePorts } from '../../hooks/usePorts';
 export default function PrivacyTab(): ReactElement {
   const { t } = useTranslation();
   const { hardwareUseSource, windowMonitor } = usePorts();
+  const isVaultOnly = hardwareUseSource === null || windowMonitor === null;
+  const subtitle = t(`shell.privacy.${isVaultOnly ? 'vaultOnlySubtitle' : 'subtitle'}`);
   return (
-    <Screen
-      hasTabBar
-      header={
-        <ScreenHeader title={t('shell.tabs.privacy')} subtitle={t('shell.privacy.subtitle')} />
-      }
-    >
+    <Screen hasTabBar header={<ScreenHeader title={t('shell.tabs.privacy')} subtitle={subtitle} />}>
+      <PrivacyMetrics isVaultOnly={isVaultOnly} />
       <SectionLabel label={t('shell.privacy.keepPrivate')} />
       <ListGroup>
-        {windowMonitor && <AppLockRow />}
+        {!isVaultOnly && <AppLockRow />}
         <VaultRow />
       </ListGroup>
-      {hardwareUseSource && windowMonitor && (
+      {!isVaultOnly && (
         <>
           <SectionLabel label={t('shell.privacy.keepWatch')} />
           <ListGroup>
