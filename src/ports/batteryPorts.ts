@@ -1,1 +1,7 @@
-export type BatteryPorts = Record<never, never>;
+import type { BatterySettings } from './batterySettings';
+import type { BatterySource } from './batterySource';
+
+export interface BatteryPorts {
+  batterySource: BatterySource;
+  batterySettings: BatterySettings | null;
+}

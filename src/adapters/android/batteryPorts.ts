@@ -1,4 +1,13 @@
+import { createAndroidBatterySource } from './batterySource';
+import { getSharedEventQueue } from './sharedEventQueue';
+import { getBatteryBinding } from '../../../modules/lapwing/src/battery';
 import type { BatteryPorts } from '../../ports/batteryPorts';
 import type { CorePorts } from '../../ports/corePorts';
 
-export const createAndroidBatteryPorts: (core: CorePorts) => BatteryPorts = () => ({});
+export function createAndroidBatteryPorts(_core: CorePorts): BatteryPorts {
+  const binding = getBatteryBinding();
+  return {
+    batterySource: createAndroidBatterySource(binding, getSharedEventQueue()),
+    batterySettings: { openUsageSummary: () => binding.openUsageSummary() },
+  };
+}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Rect, Svg } from 'react-native-svg';
 
-import { getBarFrame, type PlotSize } from './chartGeometry';
+import { getBarFrame, listGapFrames, type BarFrame, type PlotSize } from './chartGeometry';
 import { usePalette } from '../../hooks/usePalette';
 
 export type PlotBar = {
@@ -21,6 +21,7 @@ type Props = PlotSize & {
 
 const CORNER_RADIUS_RATIO = 0.3;
 const DIMMED_OPACITY = 0.35;
+const GAP_CORNER_RADIUS = 4;
 const LINE_WIDTH = 1;
 
 /** The drawing shared by `BarChart` and `CompactBarChart`. */
@@ -33,19 +34,21 @@ export default function BarPlot({
   ...plot
 }: Props): ReactElement {
   const palette = usePalette();
+  const values = bars.map((bar) => bar.value);
 
   function renderBar({ value, color }: PlotBar, index: number): ReactElement | null {
-    if (value === null && !hasGapOutlines) {
+    if (value === null) {
       return null;
     }
-    const frame = getBarFrame(index, bars.length, (value ?? maxValue) / maxValue, plot);
+    const frame = getBarFrame(index, bars.length, value / maxValue, plot);
     const cornerRadius = Math.min(frame.width * CORNER_RADIUS_RATIO, frame.height / 2);
     const opacity = selectedIndex === null || selectedIndex === index ? 1 : DIMMED_OPACITY;
-    const paint =
-      value === null
-        ? { fill: 'none', stroke: palette.mutedGraphic, strokeDasharray: '3 3' }
-        : { fill: color };
-    return <Rect key={index} {...frame} {...paint} rx={cornerRadius} opacity={opacity} />;
+    return <Rect key={index} {...frame} fill={color} rx={cornerRadius} opacity={opacity} />;
+  }
+
+  function renderGap(frame: BarFrame): ReactElement {
+    const paint = { fill: 'none', stroke: palette.mutedGraphic, strokeDasharray: '3 3' };
+    return <Rect key={frame.x} {...frame} {...paint} rx={GAP_CORNER_RADIUS} />;
   }
 
   return (
@@ -59,6 +62,7 @@ export default function BarPlot({
           fill={palette.border}
         />
       ))}
+      {hasGapOutlines && listGapFrames(values, plot).map(renderGap)}
       {bars.map(renderBar)}
     </Svg>
   );

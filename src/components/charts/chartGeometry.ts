@@ -45,3 +45,21 @@ export function getBarFrame(
   const x = getBarCenterX(index, barCount, plot.width) - width / 2;
   return { x, y: plot.height - height, width, height };
 }
+
+/** Returns one frame of full height for each run of missing values. */
+export function listGapFrames(values: readonly (number | null)[], plot: PlotSize): BarFrame[] {
+  const frames: BarFrame[] = [];
+  for (const [index, value] of values.entries()) {
+    if (value !== null) {
+      continue;
+    }
+    const frame = getBarFrame(index, values.length, 1, plot);
+    const runFrame = values[index - 1] === null ? frames.at(-1) : undefined;
+    if (runFrame) {
+      runFrame.width = frame.x + frame.width - runFrame.x;
+    } else {
+      frames.push(frame);
+    }
+  }
+  return frames;
+}

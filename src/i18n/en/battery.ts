@@ -1,1 +1,100 @@
-export const battery = {} as const;
+export const battery = {
+  title: 'Battery',
+  summary: 'Level and drain',
+  percent: '{{percent}}%',
+  temperature: '{{temperature}} °C',
+  levelAndTemperature: '{{percent}}% · {{temperature}} °C',
+  status: {
+    charging: 'Plugged in',
+    discharging: 'On battery',
+    underOneHour: 'Less than an hour left',
+    hours_one: 'About {{count}} hour left',
+    hours_other: 'About {{count}} hours left',
+    days_one: 'About {{count}} day left',
+    days_other: 'About {{count}} days left',
+  },
+  metrics: { level: 'Level', temperature: 'Temperature', power: 'Power' },
+  readFailed: {
+    title: 'No battery reading',
+    message: 'The phone is not reporting its level.',
+  },
+  notificationsReason: 'Allow notifications to hear about unusual drain or heat.',
+  batteryExemptionReason: 'Let Lapwing run in the background, or it misses battery checks.',
+  usageAccessReason: 'Allow usage access, so Lapwing can tell when the screen was off.',
+  foregroundOnly: {
+    title: 'Measured while Lapwing is open',
+    message:
+      'iPhones do not let apps check the battery in the background, so expect gaps and no alerts.',
+  },
+  chart: {
+    rangeLabel: 'Period',
+    title: 'Average drain',
+    unit: 'per hour',
+    day: {
+      name: '24 hours',
+      summary: 'Drain in the last 24 hours averaged {{rate}}% per hour. Highest: {{peak}}.',
+    },
+    week: {
+      name: '7 days',
+      summary: 'Drain in the last 7 days averaged {{rate}}% per hour. Highest: {{peak}}.',
+    },
+    emptyTitle: 'No drain measured yet',
+    emptyMessage: 'The chart starts after about an hour off the charger.',
+    bars: {
+      discharging: { name: 'On battery', readout: '{{time}}: {{rate}}% an hour' },
+      screenOn: { name: 'Screen on', readout: '{{time}}: {{rate}}% an hour, screen on' },
+      screenOff: { name: 'Screen off', readout: '{{time}}: {{rate}}% an hour, screen off' },
+      screenUnknown: { name: 'Screen not known', readout: '{{time}}: {{rate}}% an hour' },
+      abnormal: { name: 'Unusual', readout: '{{time}}: {{rate}}% an hour, unusual' },
+      charging: { name: 'Plugged in', readout: '{{time}}: plugged in' },
+      gap: { name: 'No data', readout: '{{time}}: no data' },
+    },
+  },
+  alerts: {
+    title: 'Alerts',
+    showAll: 'See all',
+    timeRange: '{{start}}–{{end}}',
+    noneTitle: 'No alerts',
+    noneMessage: 'With the screen off, this phone usually loses {{rate}}% an hour.',
+    learningTitle: 'Learning your usual drain',
+    learningMessage: 'Drain alerts start after about two nights off the charger.',
+  },
+  drainAlert: {
+    title: 'Unusual drain',
+    overnightTitle: 'Unusual drain overnight',
+    detail: '{{rate}}% an hour, usually {{baselineRate}}%',
+    notificationTitle: 'Unusual battery drain',
+    notificationBody:
+      'The battery lost {{rate}}% an hour with the screen off. It usually loses {{baselineRate}}%.',
+  },
+  overheatAlert: {
+    title: 'Battery reached {{temperature}} °C',
+    bannerTitle: 'The battery is too hot',
+    charging: { detail: 'While charging', advice: 'Unplug the phone and let it cool down.' },
+    discharging: {
+      detail: 'While on battery',
+      advice: 'Put the phone in the shade and let it rest.',
+    },
+  },
+  detailsTitle: 'Details',
+  usage: {
+    title: 'Battery use by app',
+    subtitle: 'Opens the phone’s settings',
+    failed: 'The settings page could not be opened.',
+  },
+  health: {
+    title: 'Battery health',
+    value: '~{{percent}}%',
+    measuring: 'Still measuring',
+    labels: { rated: 'Health', peak: 'Health since install' },
+    details: {
+      rated: 'Holds about {{capacity}} of {{ratedCapacity}} mAh',
+      peak: 'Holds about {{capacity}} mAh. Add its capacity when new to see all wear.',
+      measuring: 'Takes a day or two of normal use',
+    },
+    explanation:
+      'Health is an estimate: what the battery holds now, compared with when it was new. You can find that figure on the box or the maker’s website. Without it, only wear since you installed Lapwing shows.',
+    fieldLabel: 'Capacity when new (mAh)',
+    invalidCapacity: 'Enter a number from {{minimum}} to {{maximum}}.',
+  },
+} as const;

@@ -1,1 +1,3 @@
-export const batteryScreens = {};
+import BatteryScreen from './BatteryScreen';
+
+export const batteryScreens = { Battery: BatteryScreen };

@@ -1,1 +1,3 @@
-export const batteryEventSchemas = [] as const;
+import { drainAlertSchema, overheatAlertSchema } from '../../services/battery/batteryAlerts';
+
+export const batteryEventSchemas = [drainAlertSchema, overheatAlertSchema] as const;

@@ -1,8 +1,7 @@
 import {
   getAxisTicks,
   getBarFrame,
-  getBarIndex,
-} from '../../../src/components/charts/chartGeometry';
+  getBarIndex, listGapFrames } from '../../../src/components/charts/chartGeometry';
 
 const PLOT = { width: 240, height: 100 };
 
@@ -31,4 +30,13 @@ it('draws a bar upwards from the baseline', () => {
 
 it('keeps a value of zero visible', () => {
   expect(getBarFrame(0, 24, 0, PLOT).height).toBeGreaterThan(0);
+});
+
+it('joins adjacent missing values into one gap', () => {
+  const frames = listGapFrames([null, null, 0, null], { width: 400, height: 100 });
+
+  expect(frames).toMatchObject([
+    { x: 38, width: 124 },
+    { x: 338, width: 24 },
+  ]);
 });

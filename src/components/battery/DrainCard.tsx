@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { createDrainBar, createDrainLegend } from './drainBars';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { usePalette } from '../../hooks/usePalette';
+import { usePorts } from '../../hooks/usePorts';
+import { createDrainChart, type ChartRange } from '../../services/battery/drainChart';
+import { selectBatteryHistory } from '../../store/battery/batterySlice';
+import { spacing } from '../../theme/spacing';
+import { formatDecimal } from '../../utils/formatDecimal';
+import AppText from '../AppText';
+import Card from '../Card';
+import BarChart from '../charts/BarChart';
+import ChartHeading from '../charts/ChartHeading';
+import IconTile from '../IconTile';
+
+type Props = { range: ChartRange; nowMs: number };
+
+export default function DrainCard({ range, nowMs }: Props): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { screenMonitor } = usePorts();
+  const history = useAppSelector(selectBatteryHistory);
+  const { buckets, averagePercentPerHour } = createDrainChart(history, range, nowMs);
+
+  if (averagePercentPerHour === null || buckets.every((bucket) => bucket.percentPerHour === null)) {
+    return (
+      <Card style={styles.emptyCard}>
+        <IconTile icon="bar-chart-outline" size={48} />
+        <AppText role="heading" variant="heading" isCentered>
+          {t('battery.chart.emptyTitle')}
+        </AppText>
+        <AppText variant="smallBody" isMuted isCentered>
+          {t('battery.chart.emptyMessage')}
+        </AppText>
+      </Card>
+    );
+  }
+
+  const hasScreenStates = range === 'day' && screenMonitor !== null;
+  const options = { range, hasScreenStates, nowMs, palette };
+  const bars = buckets.map((bucket) => createDrainBar(bucket, options));
+  const peakBar = bars.reduce((peak, bar) => ((bar.value ?? -1) > (peak.value ?? -1) ? bar : peak));
+  const rate = formatDecimal(averagePercentPerHour);
+  return (
+    <Card>
+      <ChartHeading
+        label={t('battery.chart.title')}
+        value={t('battery.percent', { percent: rate })}
+        unit={t('battery.chart.unit')}
+      />
+      <BarChart
+        key={range}
+        bars={bars}
+        summary={t(`battery.chart.${range}.summary`, { rate, peak: peakBar.readout })}
+        legend={createDrainLegend(bars, palette)}
+        formatAxisValue={(percent) => t('battery.percent', { percent })}
+        gapLabel={t('battery.chart.bars.gap.name')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyCard: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.extraLarge },
+});

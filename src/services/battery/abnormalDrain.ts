@@ -1,0 +1,114 @@
+import { z } from 'zod';
+
+import type { BatterySample } from './batterySample';
+import { getPercentPerHour, listIntervals, type DrainInterval } from './drainIntervals';
+import { DAY_MS, HOUR_MS } from '../../constants/time';
+import { getMedian } from '../../utils/getMedian';
+
+/** Levels are whole percents, so a rate over a shorter time is mostly rounding error. */
+const MIN_WINDOW_MS = 2 * HOUR_MS;
+const MIN_BASELINE_WINDOW_COUNT = 6;
+const MIN_BASELINE_PERCENT_PER_HOUR = 1;
+const ABNORMAL_RATE_FACTOR = 2;
+const MIN_EPISODE_SEPARATION_MS = 12 * HOUR_MS;
+
+/** How far back `findAbnormalPeriod` searches. */
+export const SEARCH_HORIZON_MS = DAY_MS;
+
+export const drainPeriodSchema = z.object({
+  startMs: z.number(),
+  endMs: z.number(),
+  percentPerHour: z.number(),
+});
+
+export type DrainPeriod = z.infer<typeof drainPeriodSchema>;
+
+/** Splits each uninterrupted screen-off run into consecutive windows of `MIN_WINDOW_MS` or more. */
+export function listScreenOffWindows(samples: readonly BatterySample[]): DrainPeriod[] {
+  const windows: DrainPeriod[] = [];
+  let durationMs = 0;
+  let levelDrop = 0;
+  for (const interval of listIntervals(samples)) {
+    const isScreenOff = interval.state === 'screenOff';
+    durationMs = isScreenOff ? durationMs + interval.endMs - interval.startMs : 0;
+    levelDrop = isScreenOff ? levelDrop + interval.levelDrop : 0;
+    if (durationMs >= MIN_WINDOW_MS) {
+      const percentPerHour = getPercentPerHour(levelDrop, durationMs);
+      windows.push({ startMs: interval.endMs - durationMs, endMs: interval.endMs, percentPerHour });
+      durationMs = 0;
+      levelDrop = 0;
+    }
+  }
+  return windows;
+}
+
+/** Returns the median screen-off drain in %/h; null until there are enough windows. */
+export function getBaselineRate(samples: readonly BatterySample[]): number | null {
+  const rates = listScreenOffWindows(samples).map(({ percentPerHour }) => percentPerHour);
+  return rates.length < MIN_BASELINE_WINDOW_COUNT ? null : getMedian(rates);
+}
+
+function getThresholdRate(baselineRate: number): number {
+  return ABNORMAL_RATE_FACTOR * Math.max(baselineRate, MIN_BASELINE_PERCENT_PER_HOUR);
+}
+
+/** Returns the screen-off run that ends at the last sample, up to `SEARCH_HORIZON_MS` of it. */
+function getCurrentRun(samples: readonly BatterySample[]): DrainInterval[] {
+  const intervals = listIntervals(samples);
+  const minStartMs = (samples.at(-1)?.timeMs ?? 0) - SEARCH_HORIZON_MS;
+  const boundaryIndex = intervals
+    .map(({ state, startMs }) => state === 'screenOff' && startMs >= minStartMs)
+    .lastIndexOf(false);
+  return intervals.slice(boundaryIndex + 1);
+}
+
+/**
+ * Returns the period of the current screen-off run that exceeds the threshold by the most points;
+ * null when none does. A period's largest step does not count towards the threshold, because one
+ * step can be rounding or a recalibration of the fuel gauge.
+ */
+export function findAbnormalPeriod(
+  samples: readonly BatterySample[],
+  baselineRate: number,
+): DrainPeriod | null {
+  const thresholdRate = getThresholdRate(baselineRate);
+  const run = getCurrentRun(samples);
+  let period: DrainPeriod | null = null;
+  let maxExcessDrop = 0;
+  for (const [startIndex, { startMs }] of run.entries()) {
+    let totalDrop = 0;
+    let largestStep = 0;
+    for (const { endMs, levelDrop } of run.slice(startIndex)) {
+      totalDrop += levelDrop;
+      largestStep = Math.max(largestStep, levelDrop);
+      const durationMs = endMs - startMs;
+      const excessDrop = totalDrop - largestStep - (thresholdRate * durationMs) / HOUR_MS;
+      const isShorter: boolean = period !== null && durationMs < period.endMs - period.startMs;
+      const isBest: boolean = excessDrop === maxExcessDrop ? isShorter : excessDrop > maxExcessDrop;
+      if (durationMs >= MIN_WINDOW_MS && isBest) {
+        maxExcessDrop = excessDrop;
+        period = { startMs, endMs, percentPerHour: getPercentPerHour(totalDrop, durationMs) };
+      }
+    }
+  }
+  return period;
+}
+
+/** An episode lasts until a normal window is measured, and `MIN_EPISODE_SEPARATION_MS` at least. */
+export function isNewEpisode(
+  period: DrainPeriod,
+  previousPeriod: DrainPeriod | undefined,
+  samples: readonly BatterySample[],
+  baselineRate: number,
+): boolean {
+  if (previousPeriod === undefined) {
+    return true;
+  }
+  const hasRecovered = listScreenOffWindows(samples).some(
+    ({ startMs, endMs, percentPerHour }) =>
+      startMs >= previousPeriod.endMs &&
+      endMs <= period.startMs &&
+      percentPerHour <= getThresholdRate(baselineRate),
+  );
+  return hasRecovered && period.startMs - previousPeriod.endMs >= MIN_EPISODE_SEPARATION_MS;
+}

@@ -1,0 +1,56 @@
+import type { BatterySample, IntervalState } from './batterySample';
+import { HOUR_MS } from '../../constants/time';
+
+const MIN_FREQUENT_SHARE = 0.2;
+
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+export interface DrainInterval extends TimeRange {
+  state: IntervalState;
+  /** In percentage points; negative when the level rose. */
+  levelDrop: number;
+}
+
+/** Returns the interval between each two consecutive samples, oldest first. */
+export function listIntervals(samples: readonly BatterySample[]): DrainInterval[] {
+  const intervals: DrainInterval[] = [];
+  let previous: BatterySample | null = null;
+  for (const sample of samples) {
+    if (previous !== null) {
+      intervals.push({
+        startMs: previous.timeMs,
+        endMs: sample.timeMs,
+        state: sample.intervalState,
+        levelDrop: previous.levelPercent - sample.levelPercent,
+      });
+    }
+    previous = sample;
+  }
+  return intervals;
+}
+
+export function getPercentPerHour(levelDrop: number, durationMs: number): number {
+  return (Math.max(0, levelDrop) * HOUR_MS) / durationMs;
+}
+
+export function hasOverlap(left: TimeRange, right: TimeRange): boolean {
+  return left.startMs < right.endMs && right.startMs < left.endMs;
+}
+
+export function getOverlapMs(left: TimeRange, right: TimeRange): number {
+  return Math.max(0, Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs));
+}
+
+function getTotalDurationMs(ranges: readonly TimeRange[]): number {
+  return ranges.reduce((totalMs, { startMs, endMs }) => totalMs + endMs - startMs, 0);
+}
+
+/** Returns whether `state` covers more than `MIN_FREQUENT_SHARE` of the sampled time. */
+export function isFrequentState(samples: readonly BatterySample[], state: IntervalState): boolean {
+  const intervals = listIntervals(samples);
+  const matchingIntervals = intervals.filter((interval) => interval.state === state);
+  return getTotalDurationMs(matchingIntervals) > MIN_FREQUENT_SHARE * getTotalDurationMs(intervals);
+}
