@@ -1,6 +1,7 @@
 import { APP_LOCK_PORTS_ABSENT_ON_IOS, createAppLockFakes } from './appLockFakes';
 import { BATTERY_PORTS_ABSENT_ON_IOS, createBatteryFakes } from './batteryFakes';
 import { CORE_PORTS_ABSENT_ON_IOS, createCoreFakes } from './coreFakes';
+import { FakeDeviceLocale } from './fakeDeviceLocale';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
 import { HARDWARE_PORTS_ABSENT_ON_IOS, createHardwareFakes } from './hardwareFakes';
 import { INTRUDER_PORTS_ABSENT_ON_IOS, createIntruderFakes } from './intruderFakes';
@@ -44,6 +45,7 @@ export function createFakeDevice(cryptography: Cryptography, platform: FakePlatf
   return {
     platform,
     ...core,
+    deviceLocale: new FakeDeviceLocale(),
     ...createIntruderFakes(core),
     ...createSmsFakes(core),
     ...createVaultFakes(core),

@@ -1,3 +1,5 @@
+import * as Localization from 'expo-localization';
+
 import { createAndroidAppLockPorts } from './appLockPorts';
 import { createAndroidBatteryPorts } from './batteryPorts';
 import { createAndroidCorePorts } from './corePorts';
@@ -9,12 +11,14 @@ import { createAndroidSmsPorts } from './smsPorts';
 import { createAndroidSpamPorts } from './spamPorts';
 import { createAndroidVaultPorts } from './vaultPorts';
 import type { Ports } from '../../ports';
+import { createDeviceLocale } from '../common/deviceLocale';
 
 /** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
 export function createAndroidPorts(): Ports {
   const core = createAndroidCorePorts();
   return {
     ...core,
+    deviceLocale: createDeviceLocale(Localization),
     ...createAndroidIntruderPorts(core),
     ...createAndroidSmsPorts(core),
     ...createAndroidVaultPorts(core),

@@ -1,3 +1,5 @@
+import * as Localization from 'expo-localization';
+
 import { createIosAppLockPorts } from './appLockPorts';
 import { createIosBatteryPorts } from './batteryPorts';
 import { createIosCorePorts } from './corePorts';
@@ -9,12 +11,14 @@ import { createIosSmsPorts } from './smsPorts';
 import { createIosSpamPorts } from './spamPorts';
 import { createIosVaultPorts } from './vaultPorts';
 import type { Ports } from '../../ports';
+import { createDeviceLocale } from '../common/deviceLocale';
 
 /** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
 export function createIosPorts(): Ports {
   const core = createIosCorePorts();
   return {
     ...core,
+    deviceLocale: createDeviceLocale(Localization),
     ...createIosIntruderPorts(core),
     ...createIosSmsPorts(core),
     ...createIosVaultPorts(core),

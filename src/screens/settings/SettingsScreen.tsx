@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import AlarmSettingsButton from '../../components/alarms/AlarmSettingsButton';
 import ChipGroup from '../../components/ChipGroup';
 import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionLabel from '../../components/SectionLabel';
@@ -12,6 +13,7 @@ import UnlockSettings from '../../components/settings/UnlockSettings';
 import SwitchRow from '../../components/SwitchRow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { usePorts } from '../../hooks/usePorts';
+import { LANGUAGE_NAMES, LANGUAGE_SETTINGS } from '../../i18n/languages';
 import { APPEARANCES, selectSettings, settingsChanged } from '../../store/settings/settingsSlice';
 
 export default function SettingsScreen(): ReactElement {
@@ -64,6 +66,32 @@ export default function SettingsScreen(): ReactElement {
         value={settings.appearance}
         onChange={(appearance) => dispatch(settingsChanged({ appearance }))}
       />
+      <SectionLabel label={t('settings.language')} />
+      <ChipGroup
+        isStretched
+        label={t('settings.language')}
+        options={LANGUAGE_SETTINGS.map((value) => ({
+          value,
+          label: value === 'system' ? t('settings.systemLanguage') : LANGUAGE_NAMES[value],
+        }))}
+        value={settings.language}
+        onChange={(language) => dispatch(settingsChanged({ language }))}
+      />
+      <SectionLabel label={t('settings.data')} />
+      <ListGroup>
+        <ListRow
+          icon="share-outline"
+          title={t('settings.export.title')}
+          subtitle={t('settings.export.summary')}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <ListRow
+          icon="information-circle-outline"
+          title={t('settings.about.title')}
+          subtitle={t('settings.about.summary')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListGroup>
     </Screen>
   );
 }

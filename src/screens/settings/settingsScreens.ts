@@ -1,5 +1,9 @@
+import AboutScreen from './AboutScreen';
 import ChangeCredentialScreen from './ChangeCredentialScreen';
 import EnableBiometricScreen from './EnableBiometricScreen';
+import ExportScreen from './ExportScreen';
+import LicenceListScreen from './LicenceListScreen';
+import LicenceScreen from './LicenceScreen';
 import RecoveryCodeScreen from './RecoveryCodeScreen';
 import SettingsScreen from './SettingsScreen';
 
@@ -8,4 +12,8 @@ export const settingsScreens = {
   ChangeCredential: ChangeCredentialScreen,
   EnableBiometric: EnableBiometricScreen,
   RecoveryCode: RecoveryCodeScreen,
+  Export: ExportScreen,
+  About: AboutScreen,
+  LicenceList: LicenceListScreen,
+  Licence: LicenceScreen,
 };

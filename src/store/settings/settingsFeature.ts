@@ -1,4 +1,7 @@
 import { selectSettings, settingsLoaded, settingsSchema } from './settingsSlice';
+import { i18n } from '../../i18n';
+import { resolveLanguage } from '../../i18n/languages';
+import { selectIsForeground } from '../app/appSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import type { StoreFeature } from '../types';
 
@@ -12,4 +15,19 @@ export const settingsFeature: StoreFeature = {
       createLoadedAction: settingsLoaded,
     }),
   ],
+  startListeners: ({ ports, watchState }) => {
+    watchState(
+      // The phone's own language can change while the app is in the background.
+      (state) => ({
+        setting: selectSettings(state).language,
+        isForeground: selectIsForeground(state),
+      }),
+      ({ setting }) => {
+        const language = resolveLanguage(setting, ports.deviceLocale.getLanguageCodes());
+        if (language !== i18n.language) {
+          void i18n.changeLanguage(language);
+        }
+      },
+    );
+  },
 };

@@ -1,12 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { LANGUAGE_SETTINGS } from '../../i18n/languages';
 import { masterKeyCreated, recoveryCodeReplaced } from '../session/sessionSlice';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
 export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES),
+  language: z.enum(LANGUAGE_SETTINGS),
   isOnboardingComplete: z.boolean(),
   isBiometricEnabled: z.boolean(),
   isRecoveryCodeConfirmed: z.boolean(),
@@ -18,6 +20,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 
 const initialState: Settings = {
   appearance: 'system',
+  language: 'system',
   isOnboardingComplete: false,
   isBiometricEnabled: false,
   isRecoveryCodeConfirmed: false,

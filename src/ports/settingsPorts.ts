@@ -1,0 +1,5 @@
+import type { DeviceLocale } from './deviceLocale';
+
+export interface SettingsPorts {
+  deviceLocale: DeviceLocale;
+}

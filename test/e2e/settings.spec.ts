@@ -1,0 +1,33 @@
+import { test } from './preview';
+
+test('the owner can use every setting', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.pressButton('Settings');
+  await preview.checkScreen('settings', 'Change PIN or password');
+  await preview.pressButton(/^Recovery code/);
+  await preview.checkScreen('settings-confirm-pin', 'Confirm that it’s you');
+  await preview.enterPin();
+  await preview.checkScreen('settings-recovery-code', 'Code confirmed');
+  await preview.pressButton('Get a new code');
+  await preview.checkScreen('settings-recovery-replace', 'The old code stops working');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Back');
+  await preview.pressButton(/^Export data/);
+  await preview.enterPin();
+  await preview.checkScreen('settings-export', 'Take your data with you');
+  await preview.pressButton('Back');
+  await preview.pressButton(/^Change PIN/);
+  await preview.enterPin();
+  await preview.getText('Choose a PIN').waitFor();
+  await preview.enterPin('135790');
+  await preview.enterPin('135790');
+  await preview.checkScreen('settings-pin-changed', 'Your new PIN is set');
+  await preview.pressButton('Done');
+  await preview.pressButton(/^About/);
+  await preview.checkScreen('settings-about', 'Named after the bird');
+  await preview.pressButton(/^MVT indicators/);
+  await preview.checkScreen('settings-licence', 'Permission is hereby granted');
+  await preview.pressButton('Back');
+  await preview.pressButton(/^Licences/);
+  await preview.checkScreen('settings-licences', '@babel/core');
+});
