@@ -30,7 +30,7 @@ export default function OnboardingIntroScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
-  const ringsSize = Math.min(290, useWindowDimensions().height * 0.35);
+  const ringsSize = Math.min(290, useWindowDimensions().height * 0.32);
   const [isExplainingRestore, setIsExplainingRestore] = useState(false);
 
   function startOnboarding({ isRestoreRequested }: { isRestoreRequested: boolean }): void {
