@@ -1,6 +1,7 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
 
 import { appStarted } from './app/appSlice';
+import { waitForStartupStep } from './app/startupTimeout';
 import { STORE_FEATURES } from './features';
 import { startPersistence } from './persistence/persistenceListeners';
 import { rootReducer } from './rootReducer';
@@ -23,7 +24,10 @@ async function startListeners(context: ListenerContext): Promise<void> {
   );
   for (const feature of STORE_FEATURES) {
     try {
-      await feature.startListeners?.(context);
+      const step = feature.startListeners?.(context);
+      if (step instanceof Promise) {
+        await waitForStartupStep(context.ports.scheduler, step);
+      }
     } catch (error) {
       logError(error);
     }

@@ -7,6 +7,7 @@ import {
   storageRepairRequested,
 } from './persistenceSlice';
 import { createSliceWriter } from './sliceWriter';
+import { waitForStartupStep } from '../app/startupTimeout';
 import type { ListenerContext } from '../types';
 
 type LoadResult =
@@ -79,5 +80,14 @@ export async function startPersistence(
   context: ListenerContext,
   slices: PersistedSlice[],
 ): Promise<void> {
-  await Promise.all(slices.map((slice) => startSlicePersistence(context, slice)));
+  const pendingSlices = new Set(slices);
+  const loads = slices.map(async (slice) => {
+    await startSlicePersistence(context, slice);
+    pendingSlices.delete(slice);
+  });
+  await waitForStartupStep(context.ports.scheduler, Promise.all(loads));
+  // A read that completes later still loads its slice, and replaces this status.
+  for (const { name } of pendingSlices) {
+    context.dispatch(sliceStatusChanged({ name, status: 'unreadable' }));
+  }
 }

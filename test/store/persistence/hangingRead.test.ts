@@ -1,0 +1,71 @@
+import { selectIsStarted } from '../../../src/store/app/appSlice';
+import { createStore } from '../../../src/store/createStore';
+import { selectActiveOverlay } from '../../../src/store/overlay/overlaySelectors';
+import { selectIsSliceUnreadable } from '../../../src/store/persistence/persistenceSlice';
+import { selectSettings, settingsChanged } from '../../../src/store/settings/settingsSlice';
+import { startFakeProcess } from '../../fakes/fakeDevice';
+import { flushPromises } from '../../support/startApp';
+import { getSoundingCauses, movePhone, startArmedApp } from '../alarms/armedApp';
+
+async function restartWithHangingReads(portName) {
+  const app = await startArmedApp('motion');
+  await flushPromises();
+  app.endProcess();
+  const storage = app.device[portName];
+  const pendingReads = [];
+  storage.readValue = (key) =>
+    new Promise((resolve) => pendingReads.push(() => resolve(storage.entries.get(key) ?? null)));
+  const store = createStore(startFakeProcess(app.device).ports);
+  void store.startListeners();
+  await app.advanceTime(20_000);
+  return { ...app, store, completeReads: () => pendingReads.forEach((complete) => complete()) };
+}
+
+describe.each(['keyValueStorage', 'keystore'])('while %s reads hang', (portName) => {
+  it('the app starts', async () => {
+    const { store } = await restartWithHangingReads(portName);
+
+    expect(selectIsStarted(store.getState())).toBe(true);
+  });
+
+  it('the app is locked', async () => {
+    const { store } = await restartWithHangingReads(portName);
+
+    expect(selectActiveOverlay(store.getState())).toBe('unlock');
+  });
+
+  it('an armed alarm fires', async () => {
+    const app = await restartWithHangingReads(portName);
+
+    await movePhone(app);
+
+    expect(getSoundingCauses(app)).toEqual(['motion']);
+  });
+});
+
+describe('a slice whose read hangs', () => {
+  it('is reported as unreadable', async () => {
+    const { store } = await restartWithHangingReads('keyValueStorage');
+
+    expect(selectIsSliceUnreadable(store.getState(), 'settings')).toBe(true);
+  });
+
+  it('is not overwritten', async () => {
+    const { device, store } = await restartWithHangingReads('keyValueStorage');
+    const storedText = device.keyValueStorage.entries.get('lapwing.settings');
+
+    store.dispatch(settingsChanged({ appearance: 'dark' }));
+    await flushPromises();
+
+    expect(device.keyValueStorage.entries.get('lapwing.settings')).toBe(storedText);
+  });
+
+  it('loads when the read completes', async () => {
+    const { store, completeReads } = await restartWithHangingReads('keyValueStorage');
+
+    completeReads();
+    await flushPromises();
+
+    expect(selectSettings(store.getState()).isOnboardingComplete).toBe(true);
+  });
+});
