@@ -1,3 +1,4 @@
+import { loadRecoveryCode } from './recoveryThunks';
 import {
   credentialNotFound,
   credentialStored,
@@ -13,6 +14,7 @@ import {
 } from '../../services/credential/credentialSlot';
 import { archiveEncryptedData, hasEncryptedData } from '../../services/credential/encryptedData';
 import { KEY_SIZE_BYTES } from '../../services/credential/sealedBytes';
+import { logError } from '../../utils/logError';
 import type { AttemptTrigger } from '../attempts/attemptsSlice';
 import { resetFailures, runAttempt, type AttemptResult } from '../attempts/attemptThunks';
 import type { AppThunk } from '../types';
@@ -51,6 +53,8 @@ export function createCredential(credential: Credential): AppThunk<Promise<void>
     dispatch(masterKeyCreated());
     dispatch(unlockApp(masterKey));
     dispatch(credentialStored(credential.method));
+    // The screen that shows the code tries again, and reports a failure.
+    dispatch(loadRecoveryCode()).catch(logError);
   };
 }
 

@@ -92,3 +92,16 @@ export function loadRecoveryCode(): AppThunk<Promise<string>> {
     );
   };
 }
+
+/**
+ * Withdraws the confirmation when the slot does not open. It never replaces the slot: the failure
+ * may be transient, and the owner's copy is worth more than a code that nobody has seen.
+ */
+export function verifyRecoverySlot(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { keyring, ports }) => {
+    const masterKey = keyring.getMasterKey();
+    if ((await keyring.enqueueSlotTask(() => readRecoveryCode(ports, masterKey))) === null) {
+      dispatch(settingsChanged({ isRecoveryCodeConfirmed: false }));
+    }
+  };
+}

@@ -1,5 +1,5 @@
 import { loadCredentialStatus } from './credentialThunks';
-import { loadRecoveryCode } from './recoveryThunks';
+import { verifyRecoverySlot } from './recoveryThunks';
 import { appLocked, appUnlocked, selectIsUnlocked } from './sessionSlice';
 import { SECOND_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../ports/subscription';
@@ -33,13 +33,7 @@ export const sessionFeature: StoreFeature = {
       (state) => selectIsUnlocked(state) && selectIsOwnerAway(state),
       () => startRelockTimer(context),
     );
-    // Replaces a missing or damaged recovery slot while the key is at hand.
-    startListening({
-      actionCreator: appUnlocked,
-      effect: async () => {
-        await dispatch(loadRecoveryCode());
-      },
-    });
+    startListening({ actionCreator: appUnlocked, effect: () => dispatch(verifyRecoverySlot()) });
     await Promise.all([dispatch(loadFailures()), dispatch(loadCredentialStatus())]);
   },
 };

@@ -12,8 +12,9 @@ import {
   replaceRecoveryCode,
 } from '../../../src/store/session/recoveryThunks';
 import { selectCredentialStatus } from '../../../src/store/session/sessionSlice';
+import { unlockApp } from '../../../src/store/session/sessionThunks';
 import { selectSettings } from '../../../src/store/settings/settingsSlice';
-import { restartApp, startApp, TEST_PIN } from '../../support/startApp';
+import { flushPromises, restartApp, startApp, TEST_PIN } from '../../support/startApp';
 
 const NEW_CREDENTIAL = { method: 'pin', secret: '135790' };
 
@@ -97,6 +98,16 @@ describe('the recovery code', () => {
     expect(await app.store.dispatch(loadRecoveryCode())).toBe(firstApp.code);
   });
 
+  it('keeps working after a transient decryption failure at unlock', async () => {
+    const app = await startWithCode();
+    jest.spyOn(app.device.cryptography, 'decryptAesGcm').mockResolvedValueOnce(null);
+
+    app.store.dispatch(unlockApp(app.masterKey));
+    await flushPromises();
+
+    expect(await app.store.dispatch(checkRecoveryCode(app.code))).toBe('accepted');
+  });
+
   it('stops working once replaced', async () => {
     const { store, code } = await startWithCode();
 
@@ -105,7 +116,7 @@ describe('the recovery code', () => {
     expect(await store.dispatch(checkRecoveryCode(code))).toBe('wrong');
   });
 
-  it('needs a new confirmation after its damaged slot is replaced', async () => {
+  it('needs a new confirmation when its slot is damaged', async () => {
     const app = await startWithCode();
     await app.store.dispatch(confirmRecoveryCode(app.code));
     app.device.privateFiles.files.set('keys/recovery.json', new Uint8Array(3));
