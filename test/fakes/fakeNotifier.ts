@@ -8,14 +8,22 @@ export class FakeNotifier implements Notifier {
 
   constructor(private readonly permissions: FakePermissions) {}
 
-  async postNotification(title: string, body: string): Promise<string | null> {
+  async postNotification(
+    title: string,
+    body: string,
+    requestedId?: string,
+  ): Promise<string | null> {
     if (!this.permissions.isGranted('notifications')) {
       return null;
     }
     this.postCount += 1;
-    const id = String(this.postCount);
+    const id = requestedId ?? String(this.postCount);
     this.notifications.push({ id, title, body });
     return id;
+  }
+
+  async listNotificationIds(): Promise<string[]> {
+    return this.notifications.map(({ id }) => id);
   }
 
   async cancelNotification(id: string): Promise<void> {

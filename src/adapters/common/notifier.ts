@@ -7,6 +7,7 @@ type NotificationLibrary = Pick<
   | 'AndroidImportance'
   | 'dismissNotificationAsync'
   | 'getPermissionsAsync'
+  | 'getPresentedNotificationsAsync'
   | 'scheduleNotificationAsync'
   | 'setNotificationChannelAsync'
   | 'setNotificationHandler'
@@ -28,7 +29,7 @@ export function createNotifier(notifications: NotificationLibrary, channelName: 
   });
 
   return {
-    postNotification: async (title, body) => {
+    postNotification: async (title, body, id) => {
       const { granted } = await notifications.getPermissionsAsync();
       if (!granted) {
         return null;
@@ -38,10 +39,15 @@ export function createNotifier(notifications: NotificationLibrary, channelName: 
         importance: notifications.AndroidImportance.HIGH,
       });
       return notifications.scheduleNotificationAsync({
+        ...(id !== undefined && { identifier: id }),
         content: { title, body },
         trigger: { channelId: CHANNEL_ID },
       });
     },
     cancelNotification: (id) => notifications.dismissNotificationAsync(id),
+    listNotificationIds: async () =>
+      (await notifications.getPresentedNotificationsAsync()).map(
+        ({ request }) => request.identifier,
+      ),
   };
 }

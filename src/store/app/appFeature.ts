@@ -1,5 +1,7 @@
 import { foregroundChanged } from './appSlice';
 import { DIRECTORIES } from '../../constants/directories';
+import { logError } from '../../utils/logError';
+import { cancelStaleNotifications } from '../notifications/notificationThunks';
 import type { StoreFeature } from '../types';
 
 export const appFeature: StoreFeature = {
@@ -8,6 +10,7 @@ export const appFeature: StoreFeature = {
       dispatch(foregroundChanged(isForeground)),
     );
     dispatch(foregroundChanged(ports.appLifecycle.isForeground()));
+    dispatch(cancelStaleNotifications()).catch(logError);
     await ports.privateFiles.deletePath(DIRECTORIES.staging);
   },
 };

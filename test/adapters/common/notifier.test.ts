@@ -4,7 +4,8 @@ function createAdapter({ granted }) {
   const notifications = {
     AndroidImportance: { HIGH: 6 },
     getPermissionsAsync: async () => ({ granted }),
-    scheduleNotificationAsync: jest.fn(async () => 'id-1'),
+    getPresentedNotificationsAsync: async () => [{ request: { identifier: 'id-0' } }],
+    scheduleNotificationAsync: jest.fn(async ({ identifier = 'id-1' }) => identifier),
     setNotificationChannelAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
   };
@@ -37,4 +38,16 @@ it('shows notifications while the app is visible', async () => {
     .lastCall;
 
   expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+it('posts under the requested id', async () => {
+  const { notifier } = createAdapter({ granted: true });
+
+  expect(await notifier.postNotification('Title', 'Body', 'status.1')).toBe('status.1');
+});
+
+it('lists the ids of the presented notifications', async () => {
+  const { notifier } = createAdapter({ granted: true });
+
+  expect(await notifier.listNotificationIds()).toEqual(['id-0']);
 });

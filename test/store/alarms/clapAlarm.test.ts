@@ -8,6 +8,7 @@ import {
 import { selectArmingRefusal } from '../../../src/store/alarms/alarmSelectors';
 import { dismissClapAlarm } from '../../../src/store/alarms/alarmThunks';
 import { armMode } from '../../../src/store/alarms/armingThunks';
+import { notifyOwner } from '../../../src/store/notifications/notificationThunks';
 import { selectActiveOverlay } from '../../../src/store/overlay/overlaySelectors';
 import { restartApp, startApp } from '../../support/startApp';
 
@@ -85,6 +86,24 @@ describe('the clap alarm after a restart in the background', () => {
     expect(app.device.notifier.notifications).toMatchObject([
       { body: 'Tap to resume listening for claps.' },
     ]);
+  });
+
+  it('removes the notification of the previous process', async () => {
+    const previousApp = await restartApp(await startArmedApp('clap'));
+    await previousApp.advanceTime(5000);
+
+    const app = await restartApp(previousApp);
+
+    expect(app.device.notifier.notifications).toEqual([]);
+  });
+
+  it('keeps an alert of the previous process', async () => {
+    const previousApp = await startArmedApp('clap');
+    await previousApp.store.dispatch(notifyOwner('Alert', 'Body'));
+
+    const app = await restartApp(previousApp);
+
+    expect(app.device.notifier.notifications).toMatchObject([{ title: 'Alert' }]);
   });
 
   it('is armed again once the app is opened', async () => {
