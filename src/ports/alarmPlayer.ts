@@ -19,6 +19,11 @@ export interface AlarmPlayer {
   stopAlarm(): void;
   /** Returns the causes of an alarm that native code resumed after process death. */
   getSoundingCauses(): string[];
+  /**
+   * Resolves to the largest sample in the first `durationMs` of the file at `uri`, where 1 is full
+   * scale; to null when the platform cannot measure it.
+   */
+  measurePeakLevel(uri: string, durationMs: number): Promise<number | null>;
   /** True while Do Not Disturb silences the alarm stream. */
   isAlarmStreamMuted(): boolean;
 }

@@ -5,6 +5,8 @@ export class FakeAlarmPlayer implements AlarmPlayer {
   output: AlarmOutput | null = null;
   startCount = 0;
   isMuted = false;
+  /** The peak level of every sound file. */
+  peakLevel: number | null = 1;
 
   startAlarm(output: AlarmOutput): void {
     this.output = output;
@@ -17,6 +19,10 @@ export class FakeAlarmPlayer implements AlarmPlayer {
 
   getSoundingCauses(): string[] {
     return this.output?.causes ?? [];
+  }
+
+  async measurePeakLevel(): Promise<number | null> {
+    return this.peakLevel;
   }
 
   isAlarmStreamMuted(): boolean {

@@ -82,6 +82,8 @@ export function createIosAlarmPlayer(dependencies: AlarmDependencies): AlarmPlay
       stopOutput = startOutput(dependencies, output);
     },
     stopAlarm,
+    // expo-audio yields samples only while it plays them.
+    measurePeakLevel: () => Promise.resolve(null),
     // iOS does not restart a terminated app, and its Focus modes do not silence playback.
     getSoundingCauses: () => [],
     isAlarmStreamMuted: () => false,

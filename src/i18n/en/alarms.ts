@@ -54,6 +54,7 @@ export const alarms = {
     permissionNeeded: 'No microphone',
     serviceStopped: 'Not running',
     tapToResume: 'Paused',
+    foregroundNeeded: 'Paused',
   },
   listening: 'Listening',
   since: 'since {{time}}',
@@ -66,11 +67,16 @@ export const alarms = {
     permissionNeeded: 'Allow the microphone so that Lapwing can hear you clap.',
     serviceStopped: 'The phone has stopped Lapwing from running in the background.',
     tapToResume: 'Tap to resume listening for claps.',
+    foregroundNeeded: 'Open Lapwing and leave it on screen.',
   },
   refusals: {
     notCharging: {
       title: 'Plug in the charger first',
       message: 'This alarm rings when the cable is pulled out, so the phone must be plugged in.',
+    },
+    plugStateUnreadable: {
+      title: 'The alarm was not armed',
+      message: 'Lapwing could not tell whether the phone is plugged in. Try again.',
     },
     unpluggedDuringCountdown: {
       title: 'The alarm was not armed',
@@ -101,6 +107,8 @@ export const alarms = {
     instructions: {
       pin: 'Enter your PIN to stop the alarm',
       password: 'Enter your password to stop the alarm',
+      unavailable:
+        'This phone’s secure storage has failed. Try again, or stop the alarm with your recovery code.',
     },
     clapMessage: 'Lapwing heard three claps.',
     stop: 'Stop alarm',
@@ -134,6 +142,7 @@ export const alarms = {
       tooLarge: 'It is larger than {{sizeMb}} MB.',
       unplayable: 'It is not a sound that this phone can play. Try an MP3, M4A or WAV file.',
       tooShort: 'It is too short to be heard as an alarm.',
+      tooQuiet: 'It is silent, or starts too quietly to be heard as an alarm.',
       copyFailed: 'It could not be copied. Check that it is on this phone and that there is space.',
     },
     volume: 'Volume',

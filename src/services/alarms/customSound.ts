@@ -7,16 +7,19 @@ export const MAX_SOUND_SIZE_MB = 20;
 const MAX_SOUND_SIZE_BYTES = MAX_SOUND_SIZE_MB * 1024 * 1024;
 /** A shorter sound loops as a faint click. */
 const MIN_SOUND_DURATION_MS = 200;
+/** A sound must reach -20 dBFS within this time: a thief is gone before a slow intro ends. */
+const MAX_INTRO_DURATION_MS = 3000;
+const MIN_PEAK_LEVEL = 0.1;
 
-export type SoundRefusal = 'tooLarge' | 'unplayable' | 'tooShort' | 'copyFailed';
+export type SoundRefusal = 'tooLarge' | 'unplayable' | 'tooShort' | 'tooQuiet' | 'copyFailed';
 
 export type SoundImportResult =
   { status: 'imported'; sound: CustomSound } | { status: 'refused'; reason: SoundRefusal };
 
-type SoundPorts = Pick<Ports, 'cryptography' | 'privateFiles' | 'soundPlayer'>;
+type SoundPorts = Pick<Ports, 'alarmPlayer' | 'cryptography' | 'privateFiles' | 'soundPlayer'>;
 
 async function findRefusal(
-  { privateFiles, soundPlayer }: SoundPorts,
+  { alarmPlayer, privateFiles, soundPlayer }: SoundPorts,
   path: string,
 ): Promise<SoundRefusal | null> {
   // Some document providers report no size, so the copy is measured too.
@@ -25,11 +28,16 @@ async function findRefusal(
   if (reader.sizeBytes > MAX_SOUND_SIZE_BYTES) {
     return 'tooLarge';
   }
-  const durationMs = await soundPlayer.getDurationMs(privateFiles.getUri(path));
+  const uri = privateFiles.getUri(path);
+  const durationMs = await soundPlayer.getDurationMs(uri);
   if (durationMs === null) {
     return 'unplayable';
   }
-  return durationMs < MIN_SOUND_DURATION_MS ? 'tooShort' : null;
+  if (durationMs < MIN_SOUND_DURATION_MS) {
+    return 'tooShort';
+  }
+  const peakLevel = await alarmPlayer.measurePeakLevel(uri, MAX_INTRO_DURATION_MS);
+  return peakLevel !== null && peakLevel < MIN_PEAK_LEVEL ? 'tooQuiet' : null;
 }
 
 /** Copies `document` into private storage, so that the alarm does not depend on the original. */

@@ -6,6 +6,7 @@ import {
   type SensorMode,
 } from '../../services/alarms/alarmModes';
 import type { SensorStatus } from '../../services/alarms/monitors/monitor';
+import { selectIsForeground, selectIsStarted } from '../app/appSlice';
 import { selectGuardStatus } from '../guard/guardSlice';
 import { selectIsPermissionMissing } from '../permissions/permissionsSlice';
 import type { RootState } from '../types';
@@ -18,7 +19,9 @@ export type ModeStatus =
   | 'permissionNeeded'
   | 'serviceStopped'
   /** Android returns the microphone to the service only when the owner opens the app. */
-  | 'tapToResume';
+  | 'tapToResume'
+  /** Without a foreground service, sensors deliver only while the app is on screen. */
+  | 'foregroundNeeded';
 
 const FAULT_STATUSES = [
   'stalled',
@@ -27,6 +30,7 @@ const FAULT_STATUSES = [
   'permissionNeeded',
   'serviceStopped',
   'tapToResume',
+  'foregroundNeeded',
 ] as const satisfies ModeStatus[];
 
 /** The mode is on, but would not fire. */
@@ -55,6 +59,10 @@ export function selectTestedMode(state: RootState): AlarmMode | null {
 
 export function selectIsAlarmStreamMuted(state: RootState): boolean {
   return state.alarms.isAlarmStreamMuted;
+}
+
+export function selectIsInCall(state: RootState): boolean {
+  return state.alarms.isInCall;
 }
 
 export function selectIsPocketAlarmPending(state: RootState): boolean {
@@ -86,11 +94,14 @@ export function selectModeStatus(state: RootState, mode: SensorMode): ModeStatus
   if (mode === 'clap' && selectIsPermissionMissing(state, 'microphone')) {
     return 'permissionNeeded';
   }
+  const guardStatus = selectGuardStatus(state);
+  if (guardStatus === null && selectIsStarted(state) && !selectIsForeground(state)) {
+    return 'foregroundNeeded';
+  }
   const sensorStatus = state.alarms.sensorStatuses[mode];
   if (sensorStatus === undefined || selectArmedAtMs(state, mode) === null) {
     return 'starting';
   }
-  const guardStatus = selectGuardStatus(state);
   if (guardStatus?.isRunning === false) {
     return 'serviceStopped';
   }

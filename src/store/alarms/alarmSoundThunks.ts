@@ -25,7 +25,7 @@ export function chooseBuiltInSound(mode: AlarmMode, soundId: AlarmSoundId): AppT
   };
 }
 
-/** Lets the owner pick a sound file. Resolves to the reason when the file is refused. */
+/** Lets the owner pick a sound file, and previews it. Resolves to the reason when it is refused. */
 export function pickCustomSound(mode: AlarmMode): AppThunk<Promise<SoundRefusal | null>> {
   return async (dispatch, _getState, { ports }) => {
     const documents = await ports.documentPicker
@@ -44,6 +44,7 @@ export function pickCustomSound(mode: AlarmMode): AppThunk<Promise<SoundRefusal 
       return result.reason;
     }
     dispatch(changeSound(mode, { customSound: result.sound }));
+    ports.soundPlayer.playSound({ uri: ports.privateFiles.getUri(result.sound.path) });
     return null;
   };
 }

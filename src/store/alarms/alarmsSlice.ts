@@ -32,7 +32,8 @@ export type ActiveAlarm = z.infer<typeof activeAlarmSchema>;
 export type StoredAlarms = z.infer<typeof storedAlarmsSchema>;
 
 /** Why a mode did not arm. */
-export type ArmingRefusal = 'notCharging' | 'unpluggedDuringCountdown' | 'microphoneDenied';
+export type ArmingRefusal =
+  'notCharging' | 'plugStateUnreadable' | 'unpluggedDuringCountdown' | 'microphoneDenied';
 
 export interface Countdown {
   mode: TheftMode;

@@ -1,5 +1,12 @@
-import { alarmStreamChecked, armingRefused, clapArmed, countdownStarted } from './alarmsSlice';
+import {
+  alarmStreamChecked,
+  armingRefused,
+  clapArmed,
+  countdownStarted,
+  type ArmingRefusal,
+} from './alarmsSlice';
 import { SECOND_MS } from '../../constants/time';
+import type { SensorSource } from '../../ports/sensorSource';
 import type { SensorMode } from '../../services/alarms/alarmModes';
 import { requestPermission } from '../permissions/permissionThunks';
 import type { AppThunk } from '../types';
@@ -10,6 +17,14 @@ export function checkAlarmStream(): AppThunk {
   return (dispatch, _getState, { ports }) => {
     dispatch(alarmStreamChecked({ isMuted: ports.alarmPlayer.isAlarmStreamMuted() }));
   };
+}
+
+async function findChargerRefusal(sensorSource: SensorSource): Promise<ArmingRefusal | null> {
+  try {
+    return (await sensorSource.isPluggedIn()) ? null : 'notCharging';
+  } catch {
+    return 'plugStateUnreadable';
+  }
 }
 
 /** Arms clap at once, and starts the countdown of any other mode. */
@@ -23,15 +38,12 @@ export function armMode(mode: SensorMode): AppThunk<Promise<void>> {
           ? clapArmed({ armedAtMs: clock.getWallTimeMs() })
           : armingRefused('microphoneDenied'),
       );
-    } else if (mode === 'charger' && !(await sensorSource.isPluggedIn())) {
-      dispatch(armingRefused('notCharging'));
-    } else {
-      dispatch(
-        countdownStarted({
-          mode,
-          endsAtElapsedMs: clock.getMonotonicTime().elapsedMs + COUNTDOWN_MS,
-        }),
-      );
+      return;
     }
+    const refusal = mode === 'charger' ? await findChargerRefusal(sensorSource) : null;
+    const endsAtElapsedMs = clock.getMonotonicTime().elapsedMs + COUNTDOWN_MS;
+    dispatch(
+      refusal === null ? countdownStarted({ mode, endsAtElapsedMs }) : armingRefused(refusal),
+    );
   };
 }

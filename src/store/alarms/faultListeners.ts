@@ -8,6 +8,11 @@ import type { ListenerContext, RootState } from '../types';
 /** The service and its microphone access take a moment to start. */
 const FAULT_GRACE_PERIOD_MS = 3 * SECOND_MS;
 
+function getGracePeriodMs(fault: FaultStatus): number {
+  // iOS suspends the app moments after it leaves the screen.
+  return fault === 'foregroundNeeded' ? 0 : FAULT_GRACE_PERIOD_MS;
+}
+
 function selectNotifiableFault(state: RootState, mode: SensorMode): FaultStatus | null {
   const status = selectModeStatus(state, mode);
   // Every call and voice note takes the microphone, and listening resumes by itself.
@@ -21,7 +26,7 @@ export function startFaultListeners({ dispatch, runWhile }: ListenerContext): vo
       (state) => selectNotifiableFault(state, mode),
       (fault) =>
         dispatch(
-          showNotificationAfter(FAULT_GRACE_PERIOD_MS, {
+          showNotificationAfter(getGracePeriodMs(fault), {
             title: i18n.t('alarms.faultTitle', { name: i18n.t(`alarms.modes.${mode}.name`) }),
             body: i18n.t(`alarms.faults.${fault}`),
           }),

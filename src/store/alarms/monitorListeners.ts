@@ -3,6 +3,7 @@ import {
   selectArmedAtMs,
   selectIsAlarmSounding,
   selectIsModeOn,
+  selectSoundingModes,
   selectTestedMode,
 } from './alarmSelectors';
 import {
@@ -21,12 +22,19 @@ import type { Sensitivity } from '../../services/alarms/sensitivity';
 import { selectIsPermissionMissing } from '../permissions/permissionsSlice';
 import type { AppThunk, ListenerContext, RootState } from '../types';
 
+/** An alarm's own sound would set off the clap detector, and its vibration the motion detector. */
+function selectIsStoppedByOutput(state: RootState, mode: SensorMode): boolean {
+  const isTesting = selectTestedMode(state) !== null;
+  if (mode === 'motion') {
+    // Anyone can start and stop a clap alarm, so it must not lead to a new resting vector.
+    return isTesting || selectSoundingModes(state).some((soundingMode) => soundingMode !== 'clap');
+  }
+  return mode === 'clap' && (isTesting || selectIsAlarmSounding(state));
+}
+
 function selectShouldMonitor(state: RootState, mode: SensorMode): boolean {
-  // The alarm's own sound and vibration would set these two off.
-  const isSensitiveToOutput = mode === 'clap' || mode === 'motion';
-  const hasOutput = selectIsAlarmSounding(state) || selectTestedMode(state) !== null;
   const lacksPermission = mode === 'clap' && selectIsPermissionMissing(state, 'microphone');
-  return selectIsModeOn(state, mode) && !(isSensitiveToOutput && hasOutput) && !lacksPermission;
+  return selectIsModeOn(state, mode) && !lacksPermission && !selectIsStoppedByOutput(state, mode);
 }
 
 function handleTrigger(mode: SensorMode): AppThunk {
@@ -52,6 +60,7 @@ function startMonitor(
     ports,
     sensitivity,
     isArmed: () => selectArmedAtMs(getState(), mode) !== null,
+    isPaused: () => selectIsAlarmSounding(getState()),
     onStatus: (status) => {
       if (status !== lastStatus) {
         lastStatus = status;

@@ -5,6 +5,7 @@ import {
   selectHasActiveAlarm,
   selectIsAlarmSounding,
   selectIsAnyModeOn,
+  selectIsInCall,
   selectIsModeOn,
   selectSoundingModes,
   selectTestedMode,
@@ -19,7 +20,7 @@ import type { ListenerContext, RootState } from '../types';
 function selectOutput(state: RootState): { causes: AlarmMode[]; config: AlarmConfig } | null {
   const causes = selectSoundingModes(state);
   const mode = findLeadingMode(causes) ?? selectTestedMode(state);
-  return mode === null || state.alarms.isInCall
+  return mode === null || selectIsInCall(state)
     ? null
     : { causes, config: selectAlarmConfig(state, mode) };
 }

@@ -1,6 +1,7 @@
 import { selectAlarmConfig } from './alarmConfigsSlice';
 import {
   selectCountdown,
+  selectIsInCall,
   selectIsPocketAlarmPending,
   selectSoundingModes,
   selectTestedMode,
@@ -15,11 +16,12 @@ import type { ListenerContext, RootState } from '../types';
 
 const TEST_DURATION_MS = 5 * SECOND_MS;
 
-/** Returns null unless `mode` is sounding with a limited duration. */
+/** Returns null unless `mode` is sounding with a limited duration. A call restarts the duration. */
 function selectSoundingDurationMs(state: RootState, mode: AlarmMode): number | null {
   const { durationSec } = selectAlarmConfig(state, mode);
   const isLimited = durationSec !== UNLIMITED_DURATION_SEC;
-  return isLimited && selectSoundingModes(state).includes(mode) ? durationSec * SECOND_MS : null;
+  const isAudible = selectSoundingModes(state).includes(mode) && !selectIsInCall(state);
+  return isLimited && isAudible ? durationSec * SECOND_MS : null;
 }
 
 export function startTimerListeners({

@@ -30,3 +30,13 @@ it.each([
 
   expect(alarmPlayer.isAlarmStreamMuted()).toBe(expectedState);
 });
+
+it.each([
+  ['a number', async () => 0.5, 0.5],
+  ['malformed', async () => 'loud', null],
+  ['a failure', throwError, null],
+])('handles a native peak level that is %s', async (_name, measurePeakLevel, expectedLevel) => {
+  const alarmPlayer = createAndroidAlarmPlayer({ measurePeakLevel });
+
+  expect(await alarmPlayer.measurePeakLevel('file:///horn.mp3', 3000)).toBe(expectedLevel);
+});

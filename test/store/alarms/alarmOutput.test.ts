@@ -68,6 +68,16 @@ describe('a sounding alarm', () => {
 
     expect(getSoundingCauses(app)).toEqual(['charger']);
   });
+
+  it('resumes after a call that outlasts its duration', async () => {
+    const app = await startSoundingAlarm({ durationSec: 10 });
+    app.device.telephony.setInCall(true);
+    await app.advanceTime(20_000);
+
+    app.device.telephony.setInCall(false);
+
+    expect(getSoundingCauses(app)).toEqual(['charger']);
+  });
 });
 
 describe('an alarm test', () => {
@@ -96,5 +106,17 @@ describe('an armed alarm on iOS', () => {
     await armAndWait(app, 'motion');
 
     expect(app.device.screenWake.isKeptAwake).toBe(true);
+  });
+
+  it('notifies the owner who leaves the app', async () => {
+    const app = await startApp(createTestDevice('ios'));
+    await armAndWait(app, 'motion');
+
+    app.device.activityControl.moveToBack();
+    await app.advanceTime(100);
+
+    expect(app.device.notifier.notifications).toMatchObject([
+      { title: 'Motion alarm will not ring' },
+    ]);
   });
 });

@@ -21,6 +21,15 @@ describe('the charger alarm', () => {
     expect(selectArmingRefusal(store.getState())).toBe('notCharging');
   });
 
+  it('refuses to arm when the plug state cannot be read', async () => {
+    const { device, store } = await startApp();
+    jest.spyOn(device.sensorSource, 'isPluggedIn').mockRejectedValue(new Error('Read failed'));
+
+    await store.dispatch(armMode('charger'));
+
+    expect(selectArmingRefusal(store.getState())).toBe('plugStateUnreadable');
+  });
+
   it('stays off when unplugged during the countdown', async () => {
     expect(getModeStatus(await unplugDuringCountdown(), 'charger')).toBe('off');
   });

@@ -6,8 +6,9 @@ import { flushPromises, startApp } from '../../support/startApp';
 const SOUND_FILE = { name: 'Horn.mp3', mimeType: 'audio/mpeg', bytes: Buffer.from('ID3 audio') };
 const OVERSIZED_BYTES = new Uint8Array(20 * 1024 * 1024 + 1);
 
-async function pickFile(overrides = {}) {
+async function pickFile(overrides = {}, peakLevel = 1) {
   const app = await startApp();
+  app.device.alarmPlayer.peakLevel = peakLevel;
   app.device.documentPicker.chooseDocuments = async () => [{ ...SOUND_FILE, ...overrides }];
   const refusal = await app.store.dispatch(pickCustomSound('motion'));
   return { ...app, refusal };
@@ -37,6 +38,23 @@ describe('a sound picked from a file', () => {
     const { refusal } = await pickFile(overrides);
 
     expect(refusal).toBe(expectedRefusal);
+  });
+
+  it.each([
+    [0, 'tooQuiet'],
+    [0.05, 'tooQuiet'],
+    [0.5, null],
+    [null, null],
+  ])('with the peak level %s has the refusal %s', async (peakLevel, expectedRefusal) => {
+    const { refusal } = await pickFile({}, peakLevel);
+
+    expect(refusal).toBe(expectedRefusal);
+  });
+
+  it('is previewed once selected', async () => {
+    const { device } = await pickFile();
+
+    expect(device.soundPlayer.playedSounds).toEqual([{ uri: expect.stringContaining('sounds/') }]);
   });
 
   it('is not selected when refused', async () => {

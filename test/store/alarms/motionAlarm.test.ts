@@ -1,6 +1,14 @@
-import { armAndWait, getModeStatus, getSoundingCauses, movePhone, startArmedApp } from './armedApp';
+import {
+  armAndWait,
+  clapThreeTimes,
+  getModeStatus,
+  getSoundingCauses,
+  movePhone,
+  startArmedApp,
+} from './armedApp';
 import { MINUTE_MS } from '../../../src/constants/time';
 import { modeDisarmed } from '../../../src/store/alarms/alarmsSlice';
+import { dismissClapAlarm } from '../../../src/store/alarms/alarmThunks';
 import { armMode } from '../../../src/store/alarms/armingThunks';
 import { selectActiveOverlay } from '../../../src/store/overlay/overlaySelectors';
 import { startApp } from '../../support/startApp';
@@ -101,6 +109,36 @@ describe('a motion alarm whose 10 s duration has ended', () => {
     const app = await expireAlarm();
 
     await movePhone(app);
+
+    expect(getSoundingCauses(app)).toEqual(['motion']);
+  });
+});
+
+describe('a motion alarm during a clap alarm', () => {
+  async function startClapAlarm() {
+    const app = await startArmedApp('motion');
+    await armAndWait(app, 'clap');
+    await clapThreeTimes(app);
+    return app;
+  }
+
+  it('ignores the vibration', async () => {
+    const app = await startClapAlarm();
+    app.device.sensorSource.queueMovement(3, 700);
+    await app.advanceTime(600);
+
+    app.store.dispatch(dismissClapAlarm());
+    await app.advanceTime(2000);
+
+    expect(getSoundingCauses(app)).toEqual([]);
+  });
+
+  it('fires afterwards when the phone has left its resting position', async () => {
+    const app = await startClapAlarm();
+    app.device.sensorSource.queueMovement(3, 5000);
+
+    app.store.dispatch(dismissClapAlarm());
+    await app.advanceTime(2000);
 
     expect(getSoundingCauses(app)).toEqual(['motion']);
   });

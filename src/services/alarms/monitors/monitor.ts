@@ -16,6 +16,8 @@ export interface MonitorOptions {
   sensitivity: Sensitivity;
   /** False during the countdown. */
   isArmed: () => boolean;
+  /** While true, the motion monitor ignores samples but keeps its resting vector. */
+  isPaused?: () => boolean;
   /** May repeat the same status. */
   onStatus: (status: SensorStatus) => void;
   onTrigger: () => void;

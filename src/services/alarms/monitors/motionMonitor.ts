@@ -8,9 +8,10 @@ const RESTING_WINDOW_MS = 1000;
 
 /** The resting vector comes from the countdown's last second; without a countdown, the first. */
 export function startMotionMonitor(options: MonitorOptions): Unsubscribe {
-  const { sensitivity, isArmed, onStatus, onTrigger, onLevel } = options;
+  const { sensitivity, isArmed, isPaused, onStatus, onTrigger, onLevel } = options;
   let restingSamples: AccelerationSample[] = [];
   let isWindowFull = false;
+  let isCalibrated = false;
   let detector: MotionDetector | null = null;
 
   function addRestingSamples(samples: AccelerationSample[]): void {
@@ -21,14 +22,17 @@ export function startMotionMonitor(options: MonitorOptions): Unsubscribe {
   }
 
   return subscribeToAccelerometer(options, (samples) => {
-    if (detector === null && isWindowFull && isArmed()) {
-      detector = createMotionDetector({ sensitivity, restingSamples });
-    }
-    if (detector === null) {
+    isCalibrated ||= isWindowFull && isArmed();
+    if (!isCalibrated) {
       addRestingSamples(samples);
       return;
     }
     onStatus('ready');
+    if (isPaused?.()) {
+      detector = null;
+      return;
+    }
+    detector ??= createMotionDetector({ sensitivity, restingSamples });
     let hasFired = false;
     for (const sample of samples) {
       hasFired = detector.processSample(sample) || hasFired;
