@@ -19,6 +19,22 @@ test('the alarms can be armed from their tab', async ({ preview }) => {
   await preview.checkScreen('anti-theft-countdown', 'Set your phone down');
 });
 
+test('a theft alarm explains a failing keystore', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.setSimulatorCheckbox('batteryExemption', false);
+  await preview.setSimulatorCheckbox('Plugged in', true);
+  await preview.openTab('Anti-Theft');
+  await preview.pressControl('switch', 'Charger alarm');
+  await preview.checkScreen('anti-theft-countdown-permission', 'Leave it plugged in');
+  await preview.pressSimulatorButton('Skip 10 s');
+  await preview.getText('Lapwing is locked').waitFor();
+  await preview.setSimulatorCheckbox('Plugged in', false);
+  await preview.setSimulatorCheckbox('Keystore fails', true);
+  await preview.getText('This phone was unplugged').waitFor();
+  await preview.enterPin();
+  await preview.checkScreen('alarm-unreadable', 'secure storage has failed');
+});
+
 test('an alarm can be customized', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('Anti-Theft');

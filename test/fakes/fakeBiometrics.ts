@@ -1,12 +1,17 @@
-import type { BiometricReadResult, Biometrics } from '../../src/ports/biometrics';
+import type { BiometricKind, BiometricReadResult, Biometrics } from '../../src/ports/biometrics';
 
 export class FakeBiometrics implements Biometrics {
+  kind: BiometricKind = 'fingerprint';
   hasEnrollment = true;
   /** How each prompt ends. */
   promptOutcome: 'success' | 'cancelled' | 'unavailable' = 'success';
   promptCount = 0;
   /** Set it to null to simulate the enrollment of another fingerprint. */
   secret: string | null = null;
+
+  async getKind(): Promise<BiometricKind> {
+    return this.kind;
+  }
 
   async isEnrolled(): Promise<boolean> {
     return this.hasEnrollment;

@@ -4,6 +4,14 @@ import type { SecureStoreOptions } from 'expo-secure-store';
 import type { SecureStoreLibrary } from './keystore';
 import type { Biometrics } from '../../ports/biometrics';
 
+type AuthenticationLibrary = Pick<
+  typeof LocalAuthentication,
+  | 'AuthenticationType'
+  | 'SecurityLevel'
+  | 'getEnrolledLevelAsync'
+  | 'supportedAuthenticationTypesAsync'
+>;
+
 const ENTRY_NAME = 'biometricSecret';
 
 /** expo-secure-store has one error code for all prompt failures; only the message differs. */
@@ -15,7 +23,7 @@ const CANCELLATION_MESSAGE = 'User canceled';
  */
 export function createBiometrics(
   secureStore: SecureStoreLibrary,
-  localAuthentication: Pick<typeof LocalAuthentication, 'SecurityLevel' | 'getEnrolledLevelAsync'>,
+  localAuthentication: AuthenticationLibrary,
   getKeychainNamespace: () => string,
 ): Biometrics {
   function getOptions(promptTitle?: string): SecureStoreOptions {
@@ -33,6 +41,13 @@ export function createBiometrics(
   }
 
   return {
+    getKind: async () => {
+      const { FACIAL_RECOGNITION, FINGERPRINT } = localAuthentication.AuthenticationType;
+      const types = await localAuthentication.supportedAuthenticationTypesAsync();
+      return types.includes(FACIAL_RECOGNITION) && !types.includes(FINGERPRINT)
+        ? 'face'
+        : 'fingerprint';
+    },
     isEnrolled: async () =>
       (await localAuthentication.getEnrolledLevelAsync()) ===
       localAuthentication.SecurityLevel.BIOMETRIC_STRONG,

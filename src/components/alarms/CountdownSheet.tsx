@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import ForegroundOnlyBanner from './ForegroundOnlyBanner';
 import MutedAlarmBanner from './MutedAlarmBanner';
 import { SECOND_MS } from '../../constants/time';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -14,6 +15,7 @@ import AppText from '../AppText';
 import BottomSheet from '../BottomSheet';
 import Button from '../Button';
 import Hero from '../Hero';
+import PermissionNeeded from '../permissions/PermissionNeeded';
 import ProgressRing from '../ProgressRing';
 
 export default function CountdownSheet(): ReactElement | null {
@@ -55,6 +57,9 @@ export default function CountdownSheet(): ReactElement | null {
         message={t('alarms.countdown.message')}
       />
       <MutedAlarmBanner />
+      <ForegroundOnlyBanner />
+      {/* The mode must not arm while the owner holds the phone to answer the system's dialog. */}
+      <PermissionNeeded kinds={['batteryExemption']} onRequest={cancelCountdown} />
       <Button variant="secondary" label={t('common.cancel')} onPress={cancelCountdown} />
     </BottomSheet>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useBiometricSensor } from '../../hooks/useBiometricSensor';
 import { useIsBiometricEnrolled } from '../../hooks/useIsBiometricEnrolled';
 import { enableBiometrics } from '../../store/session/biometricThunks';
 import Button from '../Button';
@@ -11,13 +12,14 @@ import Screen from '../Screen';
 
 type Props = { onDone: () => void };
 
-/** A whole screen that offers fingerprint unlock. */
+/** A whole screen that offers fingerprint or face unlock. */
 export default function BiometricSetup({ onDone }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { icon, textKey } = useBiometricSensor();
   const lacksEnrollment = useIsBiometricEnrolled() === false;
 
-  async function enableFingerprint(): Promise<void> {
+  async function enableSensor(): Promise<void> {
     if (await dispatch(enableBiometrics())) {
       onDone();
     }
@@ -27,7 +29,7 @@ export default function BiometricSetup({ onDone }: Props): ReactElement {
     <Button label={t('common.continue')} onPress={onDone} />
   ) : (
     <>
-      <Button label={t('onboarding.biometric.enable')} onPress={enableFingerprint} />
+      <Button label={t(`onboarding.${textKey}.enable`)} onPress={enableSensor} />
       <Button variant="text" label={t('onboarding.skip')} onPress={onDone} />
     </>
   );
@@ -35,10 +37,10 @@ export default function BiometricSetup({ onDone }: Props): ReactElement {
     <Screen footer={footer}>
       <View style={styles.content}>
         <Hero
-          icon="finger-print"
-          title={t('onboarding.biometric.title')}
+          icon={icon}
+          title={t(`onboarding.${textKey}.title`)}
           message={t(
-            lacksEnrollment ? 'onboarding.biometric.notEnrolled' : 'onboarding.biometric.message',
+            lacksEnrollment ? `onboarding.${textKey}.notEnrolled` : `onboarding.${textKey}.message`,
           )}
         />
       </View>

@@ -11,6 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import CredentialEntry from './CredentialEntry';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useBiometricSensor } from '../../hooks/useBiometricSensor';
 import { useLockoutMessage } from '../../hooks/useLockoutMessage';
 import { usePorts } from '../../hooks/usePorts';
 import { selectIsForeground } from '../../store/app/appSlice';
@@ -46,6 +47,7 @@ export default function CredentialPrompt({
   const method = useAppSelector(selectCredentialMethod);
   const isForeground = useAppSelector(selectIsForeground);
   const hasBiometric = useAppSelector(selectSettings).isBiometricEnabled && !!onRequestBiometric;
+  const sensor = useBiometricSensor();
   const lockoutMessage = useLockoutMessage('credential');
   const [error, setError] = useState<string | null>(null);
   const [rejectionCount, setRejectionCount] = useState(0);
@@ -66,7 +68,7 @@ export default function CredentialPrompt({
   async function requestBiometric(): Promise<void> {
     const status = await onRequestBiometric?.();
     if (status === 'unavailable' || status === 'invalidated') {
-      setError(t(`credential.biometric.${status}`));
+      setError(t(`credential.${sensor.textKey}.${status}`));
     }
   }
 
@@ -85,8 +87,8 @@ export default function CredentialPrompt({
   const biometricButton = hasBiometric && (
     <Button
       variant="text"
-      icon="finger-print"
-      label={t('credential.biometric.label')}
+      icon={sensor.icon}
+      label={t(`credential.${sensor.textKey}.label`)}
       onPress={requestBiometric}
     />
   );

@@ -14,10 +14,16 @@ type Props = {
   kinds: readonly PermissionKind[];
   /** Replaces a permission's general reason with this feature's. */
   reasons?: Partial<Record<PermissionKind, string>>;
+  /** Called before the system's dialog or settings page opens. */
+  onRequest?: () => void;
 };
 
 /** Renders nothing when each permission is granted or does not exist on the platform. */
-export default function PermissionNeeded({ kinds, reasons }: Props): ReactElement | null {
+export default function PermissionNeeded({
+  kinds,
+  reasons,
+  onRequest,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const kind = useAppSelector((state) =>
@@ -30,6 +36,7 @@ export default function PermissionNeeded({ kinds, reasons }: Props): ReactElemen
   }
 
   function startRequest(missingKind: PermissionKind): void {
+    onRequest?.();
     setRequestedKind(missingKind);
     if (missingKind === 'accessibility') {
       setIsDisclosureVisible(true);

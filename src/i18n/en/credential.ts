@@ -37,6 +37,11 @@ export const credential = {
     unavailable: 'Fingerprint isn’t available right now.',
     invalidated: 'This phone’s fingerprints changed. Turn fingerprint on again in Settings.',
   },
+  face: {
+    label: 'Face unlock',
+    unavailable: 'Face unlock isn’t available right now.',
+    invalidated: 'This phone’s saved face changed. Turn face unlock on again in Settings.',
+  },
   recovery: {
     title: 'Recovery code',
     use: 'Use recovery code',

@@ -14,6 +14,13 @@ export const onboarding = {
       'This phone has no fingerprint set up. You can add one later and turn it on in Settings.',
     enable: 'Use fingerprint',
   },
+  face: {
+    title: 'Unlock with a glance',
+    message:
+      'Use your face to open Lapwing and stop alarms. Every face saved on this phone will work.',
+    notEnrolled: 'This phone has no face saved. You can add one later and turn it on in Settings.',
+    enable: 'Use face unlock',
+  },
   permissions: {
     notifications: {
       title: 'Know when it matters',

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import ClapAlarmScreen from './ClapAlarmScreen';
 import CredentialHeading from '../../components/credential/CredentialHeading';
 import CredentialPrompt, { type PromptAction } from '../../components/credential/CredentialPrompt';
+import CredentialUnavailable from '../../components/credential/CredentialUnavailable';
 import Icon from '../../components/Icon';
 import Rings from '../../components/Rings';
 import Screen from '../../components/Screen';
@@ -14,7 +15,7 @@ import { usePorts } from '../../hooks/usePorts';
 import { selectAlarmScreenMode, selectIsAlarmSounding } from '../../store/alarms/alarmSelectors';
 import { unlockWithBiometrics } from '../../store/session/biometricThunks';
 import { unlockWithCredential } from '../../store/session/credentialThunks';
-import { selectCredentialMethod } from '../../store/session/sessionSlice';
+import { selectCredentialMethod, selectCredentialStatus } from '../../store/session/sessionSlice';
 import PaletteScope from '../../theme/PaletteScope';
 import RecoveryScreen from '../unlock/RecoveryScreen';
 
@@ -29,6 +30,7 @@ export default function AlarmScreen(): ReactElement | null {
   const mode = useAppSelector(selectAlarmScreenMode);
   const isSounding = useAppSelector(selectIsAlarmSounding);
   const method = useAppSelector(selectCredentialMethod);
+  const hasCredential = useAppSelector(selectCredentialStatus) === 'present';
   const ringsSize = Math.min(MAX_RINGS_SIZE, useWindowDimensions().height - RESERVED_HEIGHT);
   const [isRecovering, setIsRecovering] = useState(false);
 
@@ -42,15 +44,10 @@ export default function AlarmScreen(): ReactElement | null {
     return <RecoveryScreen onBack={() => setIsRecovering(false)} />;
   }
 
-  const actions: PromptAction[] = [
-    { label: t(`credential.${method}.forgot`), onPress: () => setIsRecovering(true) },
-  ];
-  if (telephony !== null) {
-    actions.unshift({
-      label: t('alarms.screen.emergencyCall'),
-      onPress: () => telephony.openEmergencyDialer(),
-    });
-  }
+  const openRecovery = (): void => setIsRecovering(true);
+  const callActions: PromptAction[] = telephony
+    ? [{ label: t('alarms.screen.emergencyCall'), onPress: () => telephony.openEmergencyDialer() }]
+    : [];
   const heading = (
     <CredentialHeading
       illustration={
@@ -59,19 +56,29 @@ export default function AlarmScreen(): ReactElement | null {
         </Rings>
       }
       title={t(`alarms.modes.${mode}.headline`)}
-      message={t(`alarms.screen.instructions.${method}`)}
+      message={t(`alarms.screen.instructions.${hasCredential ? method : 'unavailable'}`)}
     />
   );
   return (
     <PaletteScope paletteName="alarm">
       <ThemedStatusBar />
       <Screen>
-        <CredentialPrompt
-          heading={heading}
-          actions={actions}
-          onSubmitSecret={(secret) => dispatch(unlockWithCredential(secret))}
-          onRequestBiometric={() => dispatch(unlockWithBiometrics())}
-        />
+        {hasCredential ? (
+          <CredentialPrompt
+            heading={heading}
+            actions={[
+              ...callActions,
+              { label: t(`credential.${method}.forgot`), onPress: openRecovery },
+            ]}
+            onSubmitSecret={(secret) => dispatch(unlockWithCredential(secret))}
+            onRequestBiometric={() => dispatch(unlockWithBiometrics())}
+          />
+        ) : (
+          <>
+            {heading}
+            <CredentialUnavailable actions={callActions} onRecover={openRecovery} />
+          </>
+        )}
       </Screen>
     </PaletteScope>
   );

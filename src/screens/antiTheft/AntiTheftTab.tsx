@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import AlarmFaultBanner from '../../components/alarms/AlarmFaultBanner';
 import AlarmModeRow from '../../components/alarms/AlarmModeRow';
+import ForegroundOnlyBanner from '../../components/alarms/ForegroundOnlyBanner';
 import MutedAlarmBanner from '../../components/alarms/MutedAlarmBanner';
-import Banner from '../../components/Banner';
 import ListGroup from '../../components/ListGroup';
 import PermissionNeeded from '../../components/permissions/PermissionNeeded';
 import Screen from '../../components/Screen';
@@ -17,7 +17,7 @@ import { selectArmedCount } from '../../store/alarms/alarmSelectors';
 
 export default function AntiTheftTab(): ReactElement {
   const { t } = useTranslation();
-  const { guardService, smsGateway } = usePorts();
+  const { smsGateway } = usePorts();
   const armedCount = useAppSelector(selectArmedCount);
   return (
     <Screen
@@ -38,16 +38,9 @@ export default function AntiTheftTab(): ReactElement {
       {SENSOR_MODES.map((mode) => (
         <AlarmFaultBanner key={mode} mode={mode} />
       ))}
-      <PermissionNeeded kinds={['notifications', 'overlay', 'batteryExemption']} />
+      <PermissionNeeded kinds={['batteryExemption', 'notifications', 'overlay']} />
       <PermissionNeeded kinds={['microphone']} />
-      {guardService === null && (
-        <Banner
-          tone="information"
-          icon="phone-portrait-outline"
-          title={t('alarms.foregroundOnlyTitle')}
-          message={t('alarms.foregroundOnlyMessage')}
-        />
-      )}
+      <ForegroundOnlyBanner />
       {smsGateway && <TrustedContactsSection />}
     </Screen>
   );

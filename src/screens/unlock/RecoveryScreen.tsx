@@ -22,7 +22,9 @@ type Step =
 export default function RecoveryScreen({ onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isCredentialLost = useAppSelector(selectCredentialStatus) === 'lost';
+  const status = useAppSelector(selectCredentialStatus);
+  // An alarm leads here with `absent` when the recovery slot is gone too.
+  const isCredentialLost = status === 'lost' || status === 'absent';
   const [step, setStep] = useState<Step>({ name: 'enterCode' });
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const goBack = step.name === 'enterCode' ? onBack : () => setStep({ name: 'enterCode' });

@@ -2,11 +2,15 @@ import { createSecureStore } from './libraryDoubles';
 import { createBiometrics } from '../../../src/adapters/common/biometrics';
 
 const SecurityLevel = { NONE: 0, SECRET: 1, BIOMETRIC_WEAK: 2, BIOMETRIC_STRONG: 3 };
+const AuthenticationType = { FINGERPRINT: 1, FACIAL_RECOGNITION: 2 };
 
-function createAdapter(levelName = 'BIOMETRIC_STRONG') {
+function createAdapter(levelName = 'BIOMETRIC_STRONG', typeNames = []) {
   const secureStore = createSecureStore();
   const localAuthentication = {
+    AuthenticationType,
     SecurityLevel,
+    supportedAuthenticationTypesAsync: async () =>
+      typeNames.map((name) => AuthenticationType[name]),
     getEnrolledLevelAsync: async () => SecurityLevel[levelName],
   };
   return {
@@ -22,6 +26,16 @@ it.each([
   ['BIOMETRIC_STRONG', true],
 ])('reports the level %s as enrolled: %s', async (levelName, expected) => {
   expect(await createAdapter(levelName).biometrics.isEnrolled()).toBe(expected);
+});
+
+it.each([
+  [['FINGERPRINT'], 'fingerprint'],
+  [['FINGERPRINT', 'FACIAL_RECOGNITION'], 'fingerprint'],
+  [['FACIAL_RECOGNITION'], 'face'],
+])('reports the sensors %j as the kind %s', async (typeNames, expectedKind) => {
+  const { biometrics } = createAdapter('BIOMETRIC_STRONG', typeNames);
+
+  expect(await biometrics.getKind()).toBe(expectedKind);
 });
 
 it('stores the secret behind authentication in a keychain service of its own', async () => {
