@@ -64,6 +64,8 @@ const config: ExpoConfig = {
     infoPlist: { UIBackgroundModes: ['audio'] },
   },
   plugins: [
+    // Plugins edit a file in reverse order, so this one follows expo-notifications.
+    './plugins/withoutRemotePush.ts',
     // Its background option would add a second foreground service on Android.
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-build-properties', { android: { minSdkVersion: 29 } }],
