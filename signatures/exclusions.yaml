@@ -1,128 +1,245 @@
 # Hosts on which unrelated people publish. Neither they nor their parents are ever listed.
 # One customer's own subdomain can be.
 sharedPlatforms:
+  documents:
+    - acrobat.adobe.com
+    - calameo.com
+    - canva.com
+    - coda.io
+    - docs.google.com
+    - docsend.com
+    - evernote.com
+    - express.adobe.com
+    - flipsnack.com
+    - gamma.app
+    - indd.adobe.com
+    - issuu.com
+    - notion.so
+    - padlet.com
+    - prezi.com
+    - scribd.com
+    - script.google.com
+    - sharepoint.com
+    - slideshare.net
+    - sway.cloud.microsoft
+    - sway.office.com
+  fileHosts:
+    - 1drv.ms
+    - 4shared.com
+    - app.box.com
+    - disk.yandex.ru
+    - dl.dropboxusercontent.com
+    - drive.google.com
+    - dropbox.com
+    - file.io
+    - filebin.net
+    - filemail.com
+    - files.catbox.moe
+    - files.fm
+    - gofile.io
+    - i.ibb.co
+    - i.imgur.com
+    - mediafire.com
+    - mega.nz
+    - onedrive.live.com
+    - pcloud.link
+    - pixeldrain.com
+    - postimg.cc
+    - sendspace.com
+    - swisstransfer.com
+    - terabox.com
+    - transfernow.net
+    - we.tl
+    - wetransfer.com
+    - workupload.com
+  formBuilders:
+    - airtable.com
+    - cognitoforms.com
+    - eu.jotform.com
+    - form.123formbuilder.com
+    - form.jotform.com
+    - form.typeform.com
+    - forms.app
+    - forms.cloud.microsoft
+    - forms.fillout.com
+    - forms.gle
+    - forms.microsoft.com
+    - forms.monday.com
+    - forms.office.com
+    - forms.yandex.ru
+    - forms.zohopublic.com
+    - formsite.com
+    - formstack.com
+    - paperform.co
+    - qualtrics.com
+    - questionpro.com
+    - share.hsforms.com
+    - survey.zohopublic.com
+    - surveyheart.com
+    - surveymonkey.com
+    - tally.so
+    - wufoo.com
   linkShorteners:
-    [
-      adf.ly,
-      bit.do,
-      bit.ly,
-      bitly.com,
-      buff.ly,
-      clck.ru,
-      cutt.ly,
-      cutt.us,
-      goo.gl,
-      goo.su,
-      is.gd,
-      lnkd.in,
-      ow.ly,
-      qrco.de,
-      rb.gy,
-      rebrand.ly,
-      s.id,
-      shorturl.at,
-      surl.li,
-      t.co,
-      t.ly,
-      tiny.cc,
-      tinyurl.com,
-      u.to,
-      urlz.fr,
-      v.gd,
-      vk.cc,
-    ]
-  profilesAndChats:
-    [
-      about.me,
-      beacons.ai,
-      bio.link,
-      bio.site,
-      campsite.bio,
-      discord.gg,
-      gravatar.com,
-      heylink.me,
-      linkin.bio,
-      linktr.ee,
-      lnk.bio,
-      m.me,
-      medium.com,
-      msha.ke,
-      solo.to,
-      t.me,
-      taplink.cc,
-      telegra.ph,
-      wa.me,
-    ]
-  documentsAndForms:
-    [
-      1drv.ms,
-      acrobat.adobe.com,
-      app.box.com,
-      docs.google.com,
-      drive.google.com,
-      dropbox.com,
-      dl.dropboxusercontent.com,
-      express.adobe.com,
-      form.jotform.com,
-      forms.gle,
-      forms.office.com,
-      onedrive.live.com,
-      script.google.com,
-      share.hsforms.com,
-      sharepoint.com,
-      surveyheart.com,
-      sway.office.com,
-      form.typeform.com,
-      we.tl,
-    ]
-  siteBuilders:
-    [
-      000webhostapp.com,
-      canva.site,
-      godaddysites.com,
-      hpage.com,
-      jimdofree.com,
-      jimdosite.com,
-      mystrikingly.com,
-      site123.me,
-      sites.google.com,
-      squarespace.com,
-      tilda.ws,
-      tumblr.com,
-      webnode.page,
-      weebly.com,
-      weeblysite.com,
-      wix.com,
-      wordpress.com,
-      yolasite.com,
-    ]
-  storageAndGateways:
-    [
-      arweave.net,
-      s3.amazonaws.com,
-      blob.core.windows.net,
-      cdn.discordapp.com,
-      cloudflare-ipfs.com,
-      dweb.link,
-      firebasestorage.googleapis.com,
-      gateway.ipfs.io,
-      gateway.pinata.cloud,
-      raw.githubusercontent.com,
-      storage.cloud.google.com,
-      storage.googleapis.com,
-      web.archive.org,
-    ]
+    - adf.ly
+    - aka.ms
+    - amzn.to
+    - bit.do
+    - bit.ly
+    - bitly.com
+    - bl.ink
+    - buff.ly
+    - chilp.it
+    - clck.ru
+    - cutt.ly
+    - cutt.us
+    - da.gd
+    - did.li
+    - dub.sh
+    - encurtador.com.br
+    - flowcode.com
+    - gg.gg
+    - goo.gl
+    - goo.su
+    - han.gl
+    - href.li
+    - is.gd
+    - kutt.it
+    - l.ead.me
+    - linkvertise.com
+    - lnkd.in
+    - me-qr.com
+    - n9.cl
+    - ouo.io
+    - ow.ly
+    - ppt.cc
+    - q-r.to
+    - qr.io
+    - qrco.de
+    - qrfy.com
+    - rb.gy
+    - rebrand.ly
+    - reurl.cc
+    - s.id
+    - short.gy
+    - short.io
+    - shorturl.asia
+    - shorturl.at
+    - surl.li
+    - t.co
+    - t.ly
+    - t2m.io
+    - tiny.cc
+    - tiny.one
+    - tinyurl.com
+    - tny.im
+    - tr.ee
+    - u.to
+    - urlr.me
+    - urlz.fr
+    - v.gd
+    - vk.cc
+    - x.gd
   mailRedirectors:
-    [
-      ct.sendgrid.net,
-      list-manage.com,
-      mailchi.mp,
-      mandrillapp.com,
-      r20.rs6.net,
-      safelinks.protection.outlook.com,
-      urldefense.com,
-      urldefense.proofpoint.com,
-    ]
+    - ct.sendgrid.net
+    - list-manage.com
+    - mailchi.mp
+    - mandrillapp.com
+    - r20.rs6.net
+    - safelinks.protection.outlook.com
+    - urldefense.com
+    - urldefense.proofpoint.com
+  pasteSites:
+    - codepen.io
+    - controlc.com
+    - dpaste.com
+    - dpaste.org
+    - gist.github.com
+    - hackmd.io
+    - hastebin.com
+    - jsbin.com
+    - jsfiddle.net
+    - justpaste.it
+    - paste.ee
+    - pastebin.com
+    - pastelink.net
+    - privnote.com
+    - rentry.co
+    - write.as
+  profilesAndChats:
+    - about.me
+    - allmylinks.com
+    - beacons.ai
+    - beacons.page
+    - bento.me
+    - bio.fm
+    - bio.link
+    - bio.site
+    - biolinky.co
+    - campsite.bio
+    - direct.me
+    - discord.gg
+    - flow.page
+    - gravatar.com
+    - heylink.me
+    - hoo.be
+    - instabio.cc
+    - linkbio.co
+    - linkfly.to
+    - linkin.bio
+    - linkpop.com
+    - linkr.bio
+    - linktr.ee
+    - lit.link
+    - lnk.bio
+    - lynk.id
+    - m.me
+    - magic.ly
+    - medium.com
+    - msha.ke
+    - mssg.me
+    - mylink.la
+    - snipfeed.co
+    - solo.to
+    - stan.store
+    - t.me
+    - tap.bio
+    - taplink.cc
+    - telegra.ph
+    - wa.me
+    - withkoji.com
+  siteBuilders:
+    - 000webhostapp.com
+    - canva.site
+    - godaddysites.com
+    - hpage.com
+    - jimdofree.com
+    - jimdosite.com
+    - mystrikingly.com
+    - site123.me
+    - sites.google.com
+    - squarespace.com
+    - tilda.ws
+    - tumblr.com
+    - webnode.page
+    - weebly.com
+    - weeblysite.com
+    - wix.com
+    - wordpress.com
+    - yolasite.com
+  storageAndGateways:
+    - arweave.net
+    - blob.core.windows.net
+    - cdn.discordapp.com
+    - cloudflare-ipfs.com
+    - dweb.link
+    - firebasestorage.googleapis.com
+    - gateway.ipfs.io
+    - gateway.pinata.cloud
+    - raw.githubusercontent.com
+    - s3.amazonaws.com
+    - storage.cloud.google.com
+    - storage.googleapis.com
+    - web.archive.org
 
 # The private keys of these certificates are public, so unrelated apps are signed with them.
 testCertificates:
@@ -136,3 +253,6 @@ testCertificates:
     - 5b368cff2da2686996bc95eac190eaa4f5630fe5
   androidMediaKey:
     - b79df4a82e90b57ea76525ab7037ab238a42f5d3
+  reactNativeDebugKey:
+    - 5e8f16062ea3cd2c4a0d547876baa6f38cabf625
+    - fac61745dc0903786fb9ede62a962b399f7348f0bb6f899b8332667591033b9c

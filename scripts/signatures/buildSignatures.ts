@@ -6,7 +6,7 @@ import { getPublicSuffix } from 'tldts';
 
 import { parseFeed, POPULAR_HOST_FEED, SIGNATURE_FEEDS, TRACKER_FEED, type Feed } from './feeds';
 import { readExclusions, readOwnSignatures, readOwnTrackers } from './ownEntries';
-import type { Signature, SignatureList, TrackerList } from '../../src/ports/signatures';
+import type { Signature, SignatureList, Tracker, TrackerList } from '../../src/ports/signatures';
 import { compileSignatureList } from '../../src/services/signatures/compileSignatureList';
 import { listHostSuffixes } from '../../src/services/signatures/domainLookup';
 
@@ -31,6 +31,15 @@ function removeFalseEntries(signatures: Signature[], popularHosts: string[]): Si
     const publicSuffix = getPublicSuffix(value, { allowPrivateDomains: true });
     return value !== publicSuffix && !protectedHosts.has(value);
   });
+}
+
+/** Leaves out an own tracker whose classes the feed covers, which would count twice. */
+function mergeTrackers(feedTrackers: Tracker[], ownTrackers: Tracker[]): Tracker[] {
+  const feedPatterns = feedTrackers.flatMap(({ classPatterns }) => classPatterns);
+  const isInFeed = (pattern: string): boolean =>
+    feedPatterns.some((other) => other.startsWith(pattern) || pattern.includes(other));
+  const newTrackers = ownTrackers.filter(({ classPatterns }) => !classPatterns.some(isInFeed));
+  return [...feedTrackers, ...newTrackers];
 }
 
 function readFeed<Entry>(feedsDirectory: string, feed: Feed<Entry>): Entry[] {
@@ -66,7 +75,10 @@ export function buildSignatures(feedsDirectory: string | null): SignatureBuild {
       version: getFeedsVersion(feedsDirectory),
       items: removeFalseEntries([...own.items, ...feedItems], popularHosts),
     }),
-    trackers: { attribution: EXODUS_ATTRIBUTION, items: readFeed(feedsDirectory, TRACKER_FEED) },
+    trackers: {
+      attribution: EXODUS_ATTRIBUTION,
+      items: mergeTrackers(readFeed(feedsDirectory, TRACKER_FEED), readOwnTrackers()),
+    },
     feedPaths: SIGNATURE_FEEDS.map(({ filePath }) => filePath),
   };
 }

@@ -36,6 +36,8 @@ const PHISHING_SAMPLE = [
   'pages.dev',
   'sites.google.com',
   'google.com',
+  'pastebin.com',
+  'www.mediafire.com',
   'popular.example',
 ].join('\r\n');
 
@@ -43,6 +45,7 @@ const EXODUS_SAMPLE = JSON.stringify({
   trackers: {
     1: { name: 'AdHarbor', code_signature: 'com.example.adharbor. | |.adharborsdk.' },
     2: { name: 'Network only', code_signature: '' },
+    3: { name: 'Adjust SDK', code_signature: 'com.adjust.' },
   },
 });
 
