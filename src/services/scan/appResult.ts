@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { InstalledApp } from '../../ports/packageInventory';
 import { THREAT_CATEGORIES } from '../../ports/signatures';
 
 const reasonSchema = z.discriminatedUnion('kind', [
@@ -40,6 +41,10 @@ export type AppResult = z.infer<typeof appResultSchema>;
 export type AppAssessment = Pick<AppResult, 'verdict' | 'reasons'>;
 export type AppStatus = AppResult['verdict'] | 'ignored';
 
+const MAX_LABEL_LENGTH = 60;
+/** An app chooses its own label, and spyware can fill it with invisible characters. */
+const BLANK_LABEL_PATTERN = /^[\s\u115f\u1160\u200b-\u200f\u2060\u2800\u3164\uffa0]*$/;
+
 const VERDICT_RANKS: Record<AppResult['verdict'], number> = { dangerous: 2, unknown: 1, safe: 0 };
 
 /** They only order apps that have the same verdict. */
@@ -53,6 +58,25 @@ const REASON_WEIGHTS: Record<AppReason['kind'], number> = {
   sideloaded: 2,
   trackers: 1,
 };
+
+export function createAppResult(
+  app: InstalledApp,
+  assessment: AppAssessment,
+  scannedAtMs: number,
+): AppResult {
+  const { packageName, isSystemApp, installedAtMs, updatedAtMs } = app;
+  const label = BLANK_LABEL_PATTERN.test(app.label) ? packageName : app.label.trim();
+  return {
+    packageName,
+    label: [...label].slice(0, MAX_LABEL_LENGTH).join(''),
+    isSystemApp,
+    installedAtMs,
+    updatedAtMs,
+    scannedAtMs,
+    ...assessment,
+    isIgnored: false,
+  };
+}
 
 function sumWeights(reasons: AppReason[]): number {
   return reasons.reduce((sum, { kind }) => sum + REASON_WEIGHTS[kind], 0);
@@ -76,6 +100,12 @@ export function hasReason({ reasons }: AppAssessment, kind: AppReason['kind']): 
 
 /** Returns whether another person may have installed the app and could notice its removal. */
 export function isPossibleSurveillance(assessment: AppAssessment): boolean {
-  const isConcealed = hasReason(assessment, 'sideloaded') && hasReason(assessment, 'hiddenIcon');
-  return assessment.verdict === 'dangerous' || hasReason(assessment, 'signature') || isConcealed;
+  if (assessment.verdict === 'dangerous' || hasReason(assessment, 'signature')) {
+    return true;
+  }
+  // Stalkerware that keeps a harmless-looking icon still needs accessibility to read the screen.
+  return (
+    hasReason(assessment, 'sideloaded') &&
+    (hasReason(assessment, 'hiddenIcon') || hasReason(assessment, 'accessibility'))
+  );
 }

@@ -7,11 +7,11 @@ import {
   type AppProgress,
 } from './scanSlice';
 import { i18n } from '../../i18n';
-import type { AppSummary, InstalledApp, PackageInventory } from '../../ports/packageInventory';
+import type { AppSummary, PackageInventory } from '../../ports/packageInventory';
 import {
+  createAppResult,
   hasReason,
   isPossibleSurveillance,
-  type AppAssessment,
   type AppResult,
 } from '../../services/scan/appResult';
 import { createAppScanner } from '../../services/scan/appScanner';
@@ -19,8 +19,6 @@ import { logEvent } from '../events/eventThunks';
 import { notifyOwner } from '../notifications/notificationThunks';
 import { loadSignatureList } from '../signatures/signatureThunks';
 import type { AppThunk } from '../types';
-
-const MAX_LABEL_LENGTH = 60;
 
 type AppReference = Pick<AppSummary, 'packageName' | 'label'>;
 
@@ -33,26 +31,6 @@ interface AppScanOutcome {
   /** False when the scan was stopped or an app could not be read. */
   isComplete: boolean;
   hasNewThreat: boolean;
-}
-
-function createAppResult(
-  app: InstalledApp,
-  assessment: AppAssessment,
-  scannedAtMs: number,
-): AppResult {
-  const { packageName, isSystemApp, installedAtMs, updatedAtMs } = app;
-  // An app chooses its own label, and spyware can leave it blank.
-  const label = [...(app.label.trim() || packageName)].slice(0, MAX_LABEL_LENGTH).join('');
-  return {
-    packageName,
-    label,
-    isSystemApp,
-    installedAtMs,
-    updatedAtMs,
-    scannedAtMs,
-    ...assessment,
-    isIgnored: false,
-  };
 }
 
 function countAddedApps(previousApps: AppResult[], apps: AppResult[]): number {

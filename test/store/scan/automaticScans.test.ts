@@ -66,10 +66,13 @@ describe('a newly installed app', () => {
     expect(app.device.notifier.notifications).toEqual([]);
   });
 
-  it('is reported when it hides its icon afterwards', async () => {
+  it.each([
+    ['hides its icon', { hasLauncherIcon: false }],
+    ['gets accessibility access', { isAccessibilityEnabled: true }],
+  ])('is reported when it %s afterwards', async (_description, change) => {
     const app = await startScannedPhone();
     await installApp(app, SIDELOADED_APP);
-    app.device.packageInventory.addApps([{ ...SIDELOADED_APP, hasLauncherIcon: false }]);
+    app.device.packageInventory.addApps([{ ...SIDELOADED_APP, ...change }]);
 
     await app.advanceTime(HOUR_MS);
 

@@ -2,6 +2,7 @@ import {
   MAX_BSSIDS_PER_NETWORK,
   MAX_KNOWN_NETWORK_COUNT,
 } from '../../../src/services/scan/wifiCheck';
+import { linkProtectionToggled, selectLinkWarning } from '../../../src/store/links/linksSlice';
 import {
   selectAppsByStatus,
   selectCheckStatus,
@@ -17,6 +18,7 @@ import {
 } from '../../../src/store/scan/scanSlice';
 import { startFullScan, startScan } from '../../../src/store/scan/scanThunks';
 import { createInstalledApp, createWifiConnection } from '../../builders';
+import { FAKE_THREATS } from '../../fakes/fakeSignatures';
 import {
   blockAppRead,
   getScore,
@@ -124,6 +126,37 @@ describe('a full scan', () => {
     expect(
       actions.filter((action) => scanProgressed.match(action) && action.payload.appProgress),
     ).toHaveLength(100);
+  });
+});
+
+it.each([
+  ['spaces', '  '],
+  ['invisible characters', '\u200b\u3164\u2800'],
+])('names an app by its package when its label is only %s', async (_description, label) => {
+  const { store } = await runFullScan(await startWithApps([{ ...STALKERWARE_APP, label }]));
+
+  expect(selectScanRecord(store.getState()).apps[0].label).toBe(STALKERWARE_APP.packageName);
+});
+
+describe('after a visit to a listed spyware website, with no matching app', () => {
+  async function scanAfterVisit() {
+    const app = await startWithApps([STORE_APP]);
+    app.store.dispatch(linkProtectionToggled(true));
+    app.device.linkSource.openUrl(FAKE_THREATS.spywareDomain);
+    await flushPromises();
+    return runFullScan(app);
+  }
+
+  it('warns about the link', async () => {
+    expect(selectLinkWarning((await scanAfterVisit()).store.getState())).not.toBeNull();
+  });
+
+  it('finds no dangerous app', async () => {
+    expect(getScoreInputs(await scanAfterVisit()).dangerousAppCount).toBe(0);
+  });
+
+  it('deducts nothing', async () => {
+    expect(getScore(await scanAfterVisit()).deductions).toEqual([]);
   });
 });
 
