@@ -8,7 +8,6 @@ import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../prev
 
 /** About the time that a phone takes to read one package. */
 const READ_DELAY_MS = 40;
-const SLOW_READ_DELAY_MS = 600;
 const BULK_APP_COUNT = 200;
 const ROOTED_PATHS = ['/system/xbin/su', '/var/jb'];
 
@@ -28,10 +27,12 @@ const NETWORKS = {
   'No Wi-Fi': null,
 };
 
-let readDelayMs = READ_DELAY_MS;
+let isScanPaused = false;
 
-function waitForRead(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, readDelayMs));
+async function waitForRead(packageName: string): Promise<void> {
+  do {
+    await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
+  } while (isScanPaused && packageName === PREVIEW_APPS.weather.packageName);
 }
 
 function getAppSection({ clock, keyValueStorage, packageInventory }: FakeDevice): SimulatorSection {
@@ -72,9 +73,9 @@ function getAppSection({ clock, keyValueStorage, packageInventory }: FakeDevice)
       },
       {
         type: 'checkbox',
-        label: 'Slow app reads',
-        isChecked: readDelayMs === SLOW_READ_DELAY_MS,
-        onChange: (isSlow) => (readDelayMs = isSlow ? SLOW_READ_DELAY_MS : READ_DELAY_MS),
+        label: 'Pause the scan at Weather',
+        isChecked: isScanPaused,
+        onChange: (isPaused) => (isScanPaused = isPaused),
       },
     ],
   };

@@ -37,12 +37,37 @@ it('shows the two unfinished checks of a stopped scan as "Not checked"', async (
   expect(screen.getAllByText('Not checked')).toHaveLength(2);
 });
 
-it('does not rate the phone on Home after a failed check', async () => {
-  await pressScanNow([STORE_APP], ({ device }) => (device.systemInspector.shouldFail = true));
+describe('the score card', () => {
+  it('asks for a first scan although link protection is off', async () => {
+    await renderApp(await startApp());
 
-  await openTab('Home');
+    expect(screen.getByText('Run your first scan')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Incomplete')).toBeOnTheScreen();
+  it('does not rate the phone after a failed check', async () => {
+    await pressScanNow([STORE_APP], ({ device }) => (device.systemInspector.shouldFail = true));
+
+    await openTab('Home');
+
+    expect(screen.getByText('Incomplete')).toBeOnTheScreen();
+  });
+
+  it('lists a concealed app, which deducts nothing', async () => {
+    await pressScanNow([{ ...SIDELOADED_APP, hasLauncherIcon: false }]);
+
+    await openTab('Home');
+
+    expect(screen.getByRole('button', { name: 'Apps to review' })).toBeOnTheScreen();
+  });
+
+  it('leads from the rooting deduction to its findings', async () => {
+    await pressScanNow([], ({ device }) => (device.systemInspector.buildTags = 'test-keys'));
+    await openTab('Home');
+
+    await pressButton('Signs of rooting · −20');
+
+    expect(screen.getByText('Signed with public test keys')).toBeOnTheScreen();
+  });
 });
 
 it('describes the signature list', async () => {

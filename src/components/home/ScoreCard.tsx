@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import isEqual from 'fast-deep-equal';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
-import DeductionLink from './DeductionLink';
+import FindingLink from './FindingLink';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { usePalette } from '../../hooks/usePalette';
 import { MAX_SCORE, type ScoreRating } from '../../services/score/securityScore';
 import { selectHasEveryCheckStatus, selectIsScanRunning } from '../../store/scan/scanSelectors';
 import { startFullScan } from '../../store/scan/scanThunks';
-import { selectSecurityScore } from '../../store/score/scoreSelectors';
+import { selectFindings, selectSecurityScore } from '../../store/score/scoreSelectors';
+import type { RootState } from '../../store/types';
 import type { Tone } from '../../theme/palette';
 import { spacing } from '../../theme/spacing';
 import AppText from '../AppText';
@@ -26,27 +28,37 @@ const RATING_TONES: Record<ScoreRating, Tone> = {
   dangerous: 'dangerous',
 };
 
+/** The text keys for each reason why the phone has no rating. */
+const UNRATED_KEYS = {
+  running: { badge: 'scan.badges.running', heading: 'scan.score.running' },
+  neverRun: { badge: 'home.score.ratings.notScanned', heading: 'home.score.runFirstScan' },
+  incomplete: { badge: 'scan.score.incompleteBadge', heading: 'scan.score.incomplete' },
+} as const;
+
+function selectUnratedReason(state: RootState): keyof typeof UNRATED_KEYS {
+  if (selectIsScanRunning(state)) {
+    return 'running';
+  }
+  return selectHasEveryCheckStatus(state, 'neverRun') ? 'neverRun' : 'incomplete';
+}
+
 export default function ScoreCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
-  const { value, rating, deductions } = useAppSelector(selectSecurityScore, isEqual);
-  const isScanRunning = useAppSelector(selectIsScanRunning);
-  const hasNeverRun = useAppSelector((state) => selectHasEveryCheckStatus(state, 'neverRun'));
+  const { value, rating } = useAppSelector(selectSecurityScore, isEqual);
+  const findings = useAppSelector(selectFindings, isEqual);
+  const unratedReason = useAppSelector(selectUnratedReason);
+  const unratedKeys = rating === 'notScanned' ? UNRATED_KEYS[unratedReason] : null;
+  const headingKey = unratedKeys?.heading ?? 'home.score.nothingToFix';
+  const onlyFinding = findings.length === 1 ? findings[0] : undefined;
   const ringColors: Record<ScoreRating, string> = {
     notScanned: palette.mutedGraphic,
     safe: palette.accent,
     warning: palette.tones.unknown.graphic,
     dangerous: palette.tones.dangerous.graphic,
   };
-  const isPartlyChecked = rating === 'notScanned' && !hasNeverRun;
-  const settledKey = hasNeverRun ? 'home.score.runFirstScan' : 'home.score.nothingToFix';
-  const partialKey = isScanRunning ? 'scan.score.running' : 'scan.score.incomplete';
-  const emptyKey = isPartlyChecked ? partialKey : settledKey;
-  const ratingLabel = isPartlyChecked
-    ? t('scan.score.incompleteBadge')
-    : t(`home.score.ratings.${rating}`);
 
   function startScan(): void {
     void dispatch(startFullScan());
@@ -68,28 +80,37 @@ export default function ScoreCard(): ReactElement {
           </AppText>
         </ProgressRing>
         <View style={styles.details}>
-          <Badge label={ratingLabel} tone={RATING_TONES[rating]} />
-          {deductions.length === 0 ? (
-            <>
-              <AppText variant="heading">{t(emptyKey)}</AppText>
-              <AppText variant="caption" isMuted>
-                {t(`${emptyKey}Hint`)}
-              </AppText>
-            </>
-          ) : (
-            <>
-              <AppText variant="heading">
-                {t('home.score.thingsToFix', { count: deductions.length })}
-              </AppText>
-              <View style={styles.deductions}>
-                {deductions.map((deduction) => (
-                  <DeductionLink key={deduction.kind} deduction={deduction} />
-                ))}
-              </View>
-            </>
+          <Badge
+            label={t(unratedKeys?.badge ?? `home.score.ratings.${rating}`)}
+            tone={RATING_TONES[rating]}
+          />
+          <AppText variant="heading">
+            {unratedKeys === null && findings.length > 0
+              ? t('home.score.thingsToFix', { count: findings.length })
+              : t(headingKey)}
+          </AppText>
+          {findings.length === 0 && (
+            <AppText variant="caption" isMuted>
+              {t(`${headingKey}Hint`)}
+            </AppText>
+          )}
+          {onlyFinding && (
+            <View style={styles.onlyFinding}>
+              <FindingLink finding={onlyFinding} isCompact />
+            </View>
           )}
         </View>
       </View>
+      {findings.length > 1 && (
+        <View style={styles.findings}>
+          {findings.map((finding) => (
+            <Fragment key={finding.kind}>
+              <Divider bold />
+              <FindingLink finding={finding} />
+            </Fragment>
+          ))}
+        </View>
+      )}
       <Button icon="scan-outline" label={t('home.scanNow')} onPress={startScan} />
     </Card>
   );
@@ -99,5 +120,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.large },
   details: { flex: 1, minWidth: 130, alignItems: 'flex-start', gap: spacing.tiny },
   // The links' touch targets are taller than their text.
-  deductions: { alignSelf: 'stretch', marginVertical: -spacing.medium },
+  onlyFinding: { maxWidth: '100%', marginVertical: -spacing.small },
+  findings: { marginBottom: -spacing.small },
 });

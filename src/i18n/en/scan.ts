@@ -28,7 +28,7 @@ export const scan = {
     stop: 'Stop scan',
   },
   checks: {
-    incomplete: 'It did not finish. Tap to try again.',
+    incomplete: 'Tap to try again',
     apps: { name: 'App scan', purpose: 'Spyware, trackers and risky access' },
     root: { name: 'Root check', purpose: 'Signs of a modified system' },
     wifi: { name: 'Wi-Fi check', purpose: 'Encryption and fake hotspots' },
@@ -51,6 +51,9 @@ export const scan = {
     incomplete: 'Finish your scan',
     incompleteBadge: 'Incomplete',
     incompleteHint: 'Some checks have not run or did not finish.',
+    deduction: '{{reason}} · −{{points}}',
+    suspiciousApps: 'Apps to review',
+    possibleSpoof: 'This Wi-Fi may be fake',
   },
   threatList_one: 'Threat list from {{date}} · {{formattedCount}} entry',
   threatList_other: 'Threat list from {{date}} · {{formattedCount}} entries',
