@@ -4,7 +4,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { startOfHour } from 'date-fns/startOfHour';
 
 import type { BatteryHistory } from './batteryHistory';
-import { getOverlapMs, listIntervals, type TimeRange } from './drainIntervals';
+import { getOverlapMs, type TimeRange } from './drainIntervals';
 import { summarizeDrain, type DrainSummary } from './drainSummary';
 import { MINUTE_MS } from '../../constants/time';
 
@@ -39,7 +39,6 @@ export function createDrainChart(
   nowMs: number,
 ): DrainChart {
   const { bucketCount, getUnitStart, addUnits } = BUCKET_LAYOUTS[chartRange];
-  const intervals = listIntervals(samples);
 
   function getBucketStartMs(index: number): number {
     return addUnits(getUnitStart(nowMs), index + 1 - bucketCount).getTime();
@@ -47,12 +46,12 @@ export function createDrainChart(
 
   const buckets = Array.from({ length: bucketCount }, (_, index): DrainBucket => {
     const range = { startMs: getBucketStartMs(index), endMs: getBucketStartMs(index + 1) };
-    const { state, percentPerHour } = summarizeDrain(intervals, range);
+    const { state, percentPerHour } = summarizeDrain(samples, range);
     const isAbnormal =
       percentPerHour !== null &&
       abnormalPeriods.some((period) => getOverlapMs(period, range) >= MIN_ABNORMAL_OVERLAP_MS);
     return { ...range, percentPerHour, state: isAbnormal ? 'abnormal' : state };
   });
-  const total = summarizeDrain(intervals, { startMs: getBucketStartMs(0), endMs: nowMs });
+  const total = summarizeDrain(samples, { startMs: getBucketStartMs(0), endMs: nowMs });
   return { buckets, averagePercentPerHour: total.percentPerHour };
 }

@@ -32,6 +32,31 @@ export function listIntervals(samples: readonly BatterySample[]): DrainInterval[
   return intervals;
 }
 
+/** Returns the number of samples up to `timeMs`, by binary search. */
+function countSamplesUntil(samples: readonly BatterySample[], timeMs: number): number {
+  let lowerIndex = 0;
+  let upperIndex = samples.length;
+  while (lowerIndex < upperIndex) {
+    const middleIndex = Math.floor((lowerIndex + upperIndex) / 2);
+    if ((samples[middleIndex]?.timeMs ?? Infinity) <= timeMs) {
+      lowerIndex = middleIndex + 1;
+    } else {
+      upperIndex = middleIndex;
+    }
+  }
+  return lowerIndex;
+}
+
+/** Returns the intervals that overlap `range`. */
+export function listIntervalsInRange(
+  samples: readonly BatterySample[],
+  { startMs, endMs }: TimeRange,
+): DrainInterval[] {
+  const firstIndex = Math.max(0, countSamplesUntil(samples, startMs) - 1);
+  const lastIndex = countSamplesUntil(samples, endMs - 1);
+  return listIntervals(samples.slice(firstIndex, lastIndex + 1));
+}
+
 export function getPercentPerHour(levelDrop: number, durationMs: number): number {
   return (Math.max(0, levelDrop) * HOUR_MS) / durationMs;
 }

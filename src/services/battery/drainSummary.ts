@@ -2,9 +2,7 @@ import type { BatterySample, IntervalState } from './batterySample';
 import {
   getOverlapMs,
   getPercentPerHour,
-  hasOverlap,
-  listIntervals,
-  type DrainInterval,
+  listIntervalsInRange,
   type TimeRange,
 } from './drainIntervals';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
@@ -33,14 +31,11 @@ function getDischargeState(states: ReadonlySet<IntervalState>): IntervalState {
 }
 
 /** An interval that crosses an end of `range` counts in proportion. */
-export function summarizeDrain(
-  intervals: readonly DrainInterval[],
-  range: TimeRange,
-): DrainSummary {
+export function summarizeDrain(samples: readonly BatterySample[], range: TimeRange): DrainSummary {
   const states = new Set<IntervalState>();
   let durationMs = 0;
   let levelDrop = 0;
-  for (const interval of intervals.filter((candidate) => hasOverlap(candidate, range))) {
+  for (const interval of listIntervalsInRange(samples, range)) {
     const { startMs, endMs, state } = interval;
     states.add(state);
     if (state !== 'gap' && state !== 'charging') {
@@ -64,7 +59,7 @@ export function estimateRemainingMs(
   nowMs: number,
 ): number | null {
   const range = { startMs: nowMs - DAY_MS, endMs: nowMs };
-  const { durationMs, levelDrop } = summarizeDrain(listIntervals(samples), range);
+  const { durationMs, levelDrop } = summarizeDrain(samples, range);
   if (isCharging || durationMs < MIN_FORECAST_DURATION_MS || levelDrop < MIN_FORECAST_LEVEL_DROP) {
     return null;
   }

@@ -1,7 +1,9 @@
 import {
   getAxisTicks,
   getBarFrame,
-  getBarIndex, listGapFrames } from '../../../src/components/charts/chartGeometry';
+  getBarIndex,
+  listGapFrames,
+} from '../../../src/components/charts/chartGeometry';
 
 const PLOT = { width: 240, height: 100 };
 
