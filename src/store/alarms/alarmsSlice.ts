@@ -49,6 +49,8 @@ interface AlarmsState extends StoredAlarms {
   testedMode: AlarmMode | null;
   isInCall: boolean;
   isAlarmStreamMuted: boolean;
+  /** True once this process has disarmed or stopped a mode, which an older copy would undo. */
+  areStoredCopiesStale: boolean;
 }
 
 const initialState: AlarmsState = {
@@ -61,10 +63,12 @@ const initialState: AlarmsState = {
   testedMode: null,
   isInCall: false,
   isAlarmStreamMuted: false,
+  areStoredCopiesStale: false,
 };
 
 function disarmMode(state: AlarmsState, mode: SensorMode): void {
   delete state.armedAtMs[mode];
+  state.areStoredCopiesStale = true;
   if (state.countdown?.mode === mode) {
     state.countdown = null;
   }
@@ -79,6 +83,9 @@ export const alarmsSlice = createSlice({
   reducers: {
     /** Merges one stored copy. A mode that any copy holds as armed or active stays so. */
     alarmsRestored(state, { payload: stored }: PayloadAction<StoredAlarms>) {
+      if (state.areStoredCopiesStale) {
+        return;
+      }
       const activeModes = state.activeAlarms.map(({ mode }) => mode);
       state.armedAtMs = { ...stored.armedAtMs, ...state.armedAtMs };
       state.activeAlarms.push(
@@ -132,6 +139,7 @@ export const alarmsSlice = createSlice({
     },
     alarmsStopped(state, { payload: modes }: PayloadAction<AlarmMode[]>) {
       state.activeAlarms = state.activeAlarms.filter(({ mode }) => !modes.includes(mode));
+      state.areStoredCopiesStale ||= modes.length > 0;
       modes.filter(isTheftMode).forEach((mode) => disarmMode(state, mode));
     },
     alarmTestStarted(state, action: PayloadAction<AlarmMode>) {

@@ -1,5 +1,6 @@
 import { armAndWait, getModeStatus, getSoundingCauses, movePhone, startArmedApp } from './armedApp';
-import { launchApp, restartApp, startApp } from '../../support/startApp';
+import { storageRepairRequested } from '../../../src/store/persistence/persistenceSlice';
+import { flushPromises, launchApp, restartApp, startApp } from '../../support/startApp';
 
 const STORAGE_FAULTS = [
   ['intact', () => {}],
@@ -54,6 +55,20 @@ describe('after process death', () => {
     await app.unlockApp();
 
     expect(getSoundingCauses(await restartApp(app))).toEqual([]);
+  });
+
+  it('a stopped alarm stays silent when its stale copy becomes readable', async () => {
+    const firstApp = await startArmedApp('motion');
+    await movePhone(firstApp);
+    firstApp.device.keyValueStorage.shouldFailReads = true;
+    const app = await restartApp(firstApp);
+    await app.unlockApp();
+
+    app.device.keyValueStorage.shouldFailReads = false;
+    app.store.dispatch(storageRepairRequested());
+    await flushPromises();
+
+    expect(getSoundingCauses(app)).toEqual([]);
   });
 
   it('a cable that was pulled in the meantime fires the charger alarm', async () => {
