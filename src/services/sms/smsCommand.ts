@@ -12,11 +12,11 @@ export interface ParsedSmsCommand {
 const COMMAND_PREFIX = 'SEC';
 
 /**
- * Three words, optionally in quotation marks, and optionally ended by an exclamation mark or by a
- * Latin, ideographic, full-width, Devanagari or Urdu full stop.
+ * Three words, optionally in quotation marks, and optionally ended by an exclamation mark, an
+ * ellipsis or a Latin, ideographic, full-width, Devanagari or Urdu full stop.
  */
 const COMMAND_PATTERN =
-  /^["'“‘„«]?(\p{L}+)\s+(\S+)\s+(\p{L}+)[\s"'“”’»!.\u3002\uff0e\u0964\u06d4]*$/u;
+  /^["'“‘„«]?(\p{L}+)\s+(\S+)\s+(\p{L}+)[\s"'“”’»!.…\u3002\uff0e\u0964\u06d4]*$/u;
 
 function isKeyword(word: string | undefined, keyword: string): boolean {
   return word?.normalize('NFKC').toUpperCase() === keyword;

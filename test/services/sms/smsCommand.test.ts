@@ -24,6 +24,7 @@ it.each([
   ['a final full stop', 'SEC blue42 ALARM. '],
   ['a space before the full stop', 'SEC blue42 ALARM .'],
   ['a Devanagari full stop', 'SEC blue42 ALARM।'],
+  ['full stops that a keyboard joined', 'SEC blue42 ALARM…'],
   ['exclamation marks', 'SEC blue42 ALARM!!'],
   ['quotation marks', '“SEC blue42 ALARM”'],
   ['full-width keywords', 'ＳＥＣ\u3000blue42\u3000ＡＬＡＲＭ。'],
