@@ -1,21 +1,19 @@
-import { base64 } from '@scure/base';
 import { z } from 'zod';
 
 import type { SelfieBinding } from '../../../modules/lapwing/src/selfie';
 import type { CaptureResult, SelfieCamera } from '../../ports/selfieCamera';
 import { logFailure, runLoggingFailure } from '../common/logFailure';
 
+const jpegSchema = z.instanceof(Uint8Array).refine((bytes) => bytes.length > 0);
+
 const resultSchema = z.discriminatedUnion('status', [
-  z.object({ status: z.literal('captured'), jpegBase64: z.string().min(1) }),
+  z.object({ status: z.literal('captured'), jpegBytes: jpegSchema }),
   z.object({ status: z.enum(['refused', 'busy', 'failed']) }),
 ]);
 
 async function capturePhoto(binding: SelfieBinding): Promise<CaptureResult> {
   try {
-    const result = resultSchema.parse(await binding.capturePhoto());
-    return result.status === 'captured'
-      ? { status: 'captured', jpegBytes: base64.decode(result.jpegBase64) }
-      : result;
+    return resultSchema.parse(await binding.capturePhoto());
   } catch (error) {
     logFailure('capturePhoto', error);
     return { status: 'failed' };

@@ -1,4 +1,3 @@
-import { base64 } from '@scure/base';
 import type * as ExpoCamera from 'expo-camera';
 import type * as FileSystem from 'expo-file-system';
 import { createRef, useSyncExternalStore, type ReactElement } from 'react';
@@ -20,7 +19,7 @@ const CACHE_DIRECTORY_NAME = 'Camera';
 
 export function createForegroundCamera(
   CameraView: typeof ExpoCamera.CameraView,
-  { Directory, Paths }: Pick<typeof FileSystem, 'Directory' | 'Paths'>,
+  { Directory, File, Paths }: Pick<typeof FileSystem, 'Directory' | 'File' | 'Paths'>,
   scheduler: Scheduler,
 ): ForegroundCamera {
   const viewEmitter = createEmitter<void>();
@@ -47,13 +46,9 @@ export function createForegroundCamera(
 
   async function takePicture(view: ExpoCamera.CameraView | null): Promise<CaptureResult> {
     try {
-      const picture = await view?.takePictureAsync({
-        base64: true,
-        quality: JPEG_QUALITY,
-        shutterSound: false,
-      });
-      return picture?.base64
-        ? { status: 'captured', jpegBytes: base64.decode(picture.base64) }
+      const picture = await view?.takePictureAsync({ quality: JPEG_QUALITY, shutterSound: false });
+      return picture
+        ? { status: 'captured', jpegBytes: await new File(picture.uri).bytes() }
         : { status: 'failed' };
     } catch (error) {
       logFailure('takePictureAsync', error);

@@ -16,13 +16,13 @@ function startCapture(getNativeResult) {
 
 it.each([
   [
-    { status: 'captured', jpegBase64: 'AQID' },
+    { status: 'captured', jpegBytes: Uint8Array.of(1, 2, 3) },
     { status: 'captured', jpegBytes: Uint8Array.of(1, 2, 3) },
   ],
-  [{ status: 'busy', jpegBase64: null }, { status: 'busy' }],
-  [{ status: 'refused', jpegBase64: null }, { status: 'refused' }],
-  [{ status: 'captured', jpegBase64: '' }, { status: 'failed' }],
-  [{ status: 'captured', jpegBase64: '%' }, { status: 'failed' }],
+  [{ status: 'busy', jpegBytes: null }, { status: 'busy' }],
+  [{ status: 'refused', jpegBytes: null }, { status: 'refused' }],
+  [{ status: 'captured', jpegBytes: new Uint8Array() }, { status: 'failed' }],
+  [{ status: 'captured', jpegBytes: null }, { status: 'failed' }],
 ])('maps the native result %j', async (nativeResult, expectedResult) => {
   const { results } = startCapture(() => nativeResult);
 

@@ -26,21 +26,26 @@ function createFileSystem(directories) {
       directories.delete(this.path);
     }
   }
-  return { Directory, Paths: { cache: 'cache' } };
+  class File {
+    async bytes() {
+      return directories.has(CACHED_PHOTO_DIRECTORY) ? Uint8Array.of(1, 2, 3) : throwError();
+    }
+  }
+  return { Directory, File, Paths: { cache: 'cache' } };
 }
 
 function findCameraView() {
   return screen.queryByTestId('camera', { includeHiddenElements: true });
 }
 
-function startCapture(getPicture = () => ({ base64: 'AQID' })) {
+function startCapture(getPicture = () => ({ uri: `${CACHED_PHOTO_DIRECTORY}/photo.jpg` })) {
   const clock = new FakeClock();
   const directories = new Set();
   function CameraView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({
-      takePictureAsync: async () => {
+      takePictureAsync: async (options) => {
         directories.add(CACHED_PHOTO_DIRECTORY);
-        return getPicture();
+        return getPicture(options);
       },
     }));
     return <View testID="camera" {...props} />;
@@ -70,6 +75,14 @@ it('reports the picture once exposure has settled', async () => {
   const { results } = await takePicture();
 
   expect(results).toEqual([{ status: 'captured', jpegBytes: Uint8Array.of(1, 2, 3) }]);
+});
+
+it('turns the shutter sound off', async () => {
+  const getPicture = jest.fn();
+
+  await takePicture(getPicture);
+
+  expect(getPicture).toHaveBeenCalledWith(expect.objectContaining({ shutterSound: false }));
 });
 
 it('takes one picture when the camera reports readiness again', async () => {
