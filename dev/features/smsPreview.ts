@@ -10,7 +10,8 @@ const HOME_NUMBER = '+12025550143';
 const WORK_NUMBER = '+12025550178';
 const UNLISTED_NUMBER = '+15550100';
 
-function getSmsSection({ keystore, smsGateway, textSharing }: FakeDevice): SimulatorSection {
+function getSmsSection(device: FakeDevice): SimulatorSection {
+  const { keystore, keyValueStorage, smsGateway, textSharing } = device;
   const senderControls = [HOME_NUMBER, WORK_NUMBER, UNLISTED_NUMBER].map(
     (sender): SimulatorControl => ({
       type: 'text',
@@ -37,6 +38,11 @@ function getSmsSection({ keystore, smsGateway, textSharing }: FakeDevice): Simul
         type: 'button',
         label: 'Lose the passphrase',
         onPress: () => keystore.deleteEntry('smsPassphrase'),
+      },
+      {
+        type: 'button',
+        label: 'Corrupt the contacts (then restart)',
+        onPress: () => keyValueStorage.entries.set('lapwing.sms', '{'),
       },
     ],
   };

@@ -1,4 +1,7 @@
 import { expect, test, type Preview } from './preview';
+import { MAX_CONTACT_COUNT } from '../../src/services/sms/trustedContact';
+
+const DEMO_CONTACT_COUNT = 2;
 
 async function fillField(preview: Preview, label: string, text: string) {
   await preview.phone.getByLabel(label, { exact: true }).fill(text);
@@ -72,4 +75,31 @@ test('the owner replaces a lost passphrase, which then rings the phone', async (
   await preview.enterPin();
   await preview.openTab('Home');
   await preview.checkScreen('sms-events', 'Reply not sent');
+});
+
+test('a full contact list refuses another contact', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.openTab('Anti-Theft');
+  for (let index = DEMO_CONTACT_COUNT; index < MAX_CONTACT_COUNT; index += 1) {
+    await preview.pressButton('Add');
+    await fillField(preview, 'Name', `Colleague ${index}`);
+    await fillField(preview, 'Mobile number', String(2025550100 + index));
+    await preview.pressButton('Save');
+  }
+
+  await preview.pressButton('Add');
+
+  await preview.checkScreen('sms-contacts-full', 'The list is full');
+});
+
+test('an unreadable contact list says that commands do not work', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.pressSimulatorButton('Corrupt the contacts (then restart)');
+  await preview.pressSimulatorButton('Restart the app’s process');
+  await preview.enterPin();
+
+  await preview.openTab('Anti-Theft');
+
+  await preview.getText('Commands do not work').scrollIntoViewIfNeeded();
+  await preview.checkScreen('sms-contacts-unreadable', 'Your trusted contacts could not be read.');
 });

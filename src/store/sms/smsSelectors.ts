@@ -34,5 +34,6 @@ export function selectPassphraseStatus({ sms }: RootState): PassphraseStatus {
 
 export function selectAreCommandsSetUp(state: RootState): boolean {
   const { contacts, wasPassphraseSet } = state.sms;
-  return contacts.length > 0 && wasPassphraseSet && selectIsPermissionGranted(state, 'sms');
+  const hasPassphrase = wasPassphraseSet && selectPassphraseStatus(state) !== 'lost';
+  return contacts.length > 0 && hasPassphrase && selectIsPermissionGranted(state, 'sms');
 }

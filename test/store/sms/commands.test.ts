@@ -195,6 +195,15 @@ describe('delivery', () => {
 
     expect(app.store.getState().guard.demands.sms).toEqual({});
   });
+
+  it('releases the foreground service when the passphrase is lost', async () => {
+    const firstApp = await startSmsApp();
+    firstApp.device.keystore.entries.delete('smsPassphrase');
+
+    const app = await restartApp(firstApp);
+
+    expect(app.store.getState().guard.demands.sms).toBeNull();
+  });
 });
 
 describe('a failed reply', () => {
