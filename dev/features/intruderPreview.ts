@@ -12,6 +12,10 @@ import type { SharedFile } from '../../test/fakes/fakeFileSharing';
 import { drawSelfie } from '../drawSelfie';
 import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
 
+const POLL_INTERVAL_MS = 100;
+
+const listingFaults = { isFailing: false, isHanging: false };
+
 /** The browser's download stands in for the share sheet. */
 function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
   const link = document.createElement('a');
@@ -20,7 +24,24 @@ function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
   link.click();
 }
 
-function setUpDevice({ backgroundCamera, fileSharing, foregroundCamera }: FakeDevice): void {
+async function applyListingFaults(): Promise<void> {
+  while (listingFaults.isHanging) {
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  if (listingFaults.isFailing) {
+    throw new Error(`EIO: listing of path ${DIRECTORIES.intruders} failed`);
+  }
+}
+
+function setUpDevice(device: FakeDevice): void {
+  const { backgroundCamera, fileSharing, foregroundCamera, privateFiles } = device;
+  const listDirectory = privateFiles.listDirectory.bind(privateFiles);
+  privateFiles.listDirectory = async (path) => {
+    if (path === DIRECTORIES.intruders) {
+      await applyListingFaults();
+    }
+    return listDirectory(path);
+  };
   for (const camera of [backgroundCamera, foregroundCamera]) {
     camera.createJpegBytes = () => drawSelfie(camera.captureCount);
   }
@@ -58,7 +79,7 @@ async function corruptPhotos(device: FakeDevice): Promise<void> {
   }
 }
 
-function getScreenLockSection({ deviceAdmin }: FakeDevice): SimulatorSection {
+function getScreenLockSection({ deviceAdmin, guardService }: FakeDevice): SimulatorSection {
   return {
     title: 'Lock screen',
     controls: [
@@ -72,7 +93,21 @@ function getScreenLockSection({ deviceAdmin }: FakeDevice): SimulatorSection {
         label: 'Right phone PIN',
         onPress: () => deviceAdmin.attemptScreenLock('succeeded'),
       },
+      {
+        type: 'button',
+        label: 'Stop the foreground service',
+        onPress: () => guardService.stopService(),
+      },
     ],
+  };
+}
+
+function createListingControl(label: string, fault: keyof typeof listingFaults): SimulatorControl {
+  return {
+    type: 'checkbox',
+    label,
+    isChecked: listingFaults[fault],
+    onChange: (isChecked) => (listingFaults[fault] = isChecked),
   };
 }
 
@@ -98,6 +133,8 @@ function getCameraSection(device: FakeDevice): SimulatorSection {
     controls: [
       createFaultControl('Camera busy', 'busy'),
       createFaultControl('Camera hangs', 'hanging'),
+      createListingControl('Photo list fails', 'isFailing'),
+      createListingControl('Photo list hangs', 'isHanging'),
       {
         type: 'button',
         label: 'Fill Intruders (then restart)',

@@ -26,6 +26,11 @@ test('the owner reviews the intruder photos', async ({ preview }) => {
   await preview.pressButton(/^Intruders/);
   await preview.checkScreen('intruders-gallery', '4 photos, encrypted');
 
+  await preview.pressSimulatorButton('Stop the foreground service');
+  await preview.checkScreen('intruders-paused', 'Lock-screen photos are paused');
+  await preview.pressSimulatorButton('Leave the app for 30 s');
+  await preview.enterPin();
+
   await preview.pressButton(/Lock screen/);
   await preview.checkScreen('intruders-viewer', '1 of 4');
   await preview.phone.getByRole('img', { name: 'Lock screen' }).dblclick();
@@ -61,6 +66,17 @@ test('the owner reviews the intruder photos', async ({ preview }) => {
   await preview.checkScreen('intruders-permission', 'Permission needed');
 });
 
+test('an attempt without a photo is listed above older photos', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.setSimulatorCheckbox('Camera busy', true);
+  await failScreenLock(preview);
+
+  await openIntruders(preview);
+
+  await expect(preview.getText('Attempts without a photo')).toBeInViewport();
+  await preview.checkScreen('intruders-missed', 'No photo: the camera was busy');
+});
+
 test('a full gallery says so', async ({ preview }) => {
   await preview.openDemo();
   await preview.pressSimulatorButton('Corrupt intruder photos');
@@ -72,4 +88,31 @@ test('a full gallery says so', async ({ preview }) => {
   await openIntruders(preview);
 
   await preview.checkScreen('intruders-full', 'No room for new photos');
+  await preview.phone
+    .getByRole('button', { name: /Lock screen/ })
+    .first()
+    .click();
+  await preview.pressButton('Delete');
+  await preview.getText('Delete this photo?').waitFor();
+  await preview.pressButton('Delete');
+  await preview.pressButton('Back');
+  await preview.checkScreen('intruders-almost-full', '199 of 200 photos used');
+});
+
+test('a gallery that cannot be listed loads at the next try', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.setSimulatorCheckbox('Photo list fails', true);
+  await preview.pressSimulatorButton('Restart the app’s process');
+  await preview.enterPin();
+  await openIntruders(preview);
+  await preview.checkScreen('intruders-unlistable', 'The photos can’t be listed');
+
+  await preview.setSimulatorCheckbox('Photo list fails', false);
+  await preview.setSimulatorCheckbox('Photo list hangs', true);
+  await preview.pressButton('Try again');
+  await expect(preview.getText('The photos can’t be listed')).toBeHidden();
+  await preview.checkScreen('intruders-loading', 'Photos after wrong attempts');
+  await preview.setSimulatorCheckbox('Photo list hangs', false);
+
+  await expect(preview.getText('4 photos, encrypted')).toBeVisible();
 });

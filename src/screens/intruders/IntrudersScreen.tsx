@@ -13,7 +13,11 @@ import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { IntruderPhoto } from '../../services/intruders/photoFiles';
-import { selectGalleryStatus, selectIntruderPhotos } from '../../store/intruders/intruderSelectors';
+import {
+  selectGalleryStatus,
+  selectIntruderPhotos,
+  selectIsLatestPhotoMissed,
+} from '../../store/intruders/intruderSelectors';
 import { galleryClosed } from '../../store/intruders/intrudersSlice';
 import { loadGallery } from '../../store/intruders/photoThunks';
 import { selectIsUnlocked } from '../../store/session/sessionSlice';
@@ -24,6 +28,7 @@ export default function IntrudersScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const photos = useAppSelector(selectIntruderPhotos);
   const galleryStatus = useAppSelector(selectGalleryStatus);
+  const isLatestPhotoMissed = useAppSelector(selectIsLatestPhotoMissed);
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const [photosToDelete, setPhotosToDelete] = useState<IntruderPhoto[]>([]);
   const hasPhotos = galleryStatus === 'loaded' && photos.length > 0;
@@ -52,8 +57,13 @@ export default function IntrudersScreen(): ReactElement {
       return (
         <PhotoGrid
           photos={photos}
-          header={<CaptureWarnings />}
-          footer={<MissedPhotoList />}
+          header={
+            <>
+              <CaptureWarnings />
+              {isLatestPhotoMissed && <MissedPhotoList />}
+            </>
+          }
+          footer={!isLatestPhotoMissed && <MissedPhotoList />}
           onPhotoPress={({ id }) => navigation.navigate('IntruderPhoto', { photoId: id })}
         />
       );

@@ -41,6 +41,13 @@ export const selectMissedPhotoEvents = createSelector([selectEvents], (events) =
   events.filter(({ detail }) => detail.kind === 'intruderPhotoMissed'),
 );
 
+/** True when the latest attempt left no photo. */
+export function selectIsLatestPhotoMissed(state: RootState): boolean {
+  const [event] = selectMissedPhotoEvents(state);
+  const [photo] = selectIntruderPhotos(state);
+  return event !== undefined && event.createdAtMs > (photo?.takenAtMs ?? 0);
+}
+
 export const selectStoredIntruders = createSelector(
   [(state: RootState) => state.intruders],
   ({ viewedPhotoIds, interruptedTriggers, captureQueue }): StoredIntruders => ({

@@ -47,6 +47,9 @@ export const intrudersSlice = createSlice({
     interruptionsLogged(state) {
       state.interruptedTriggers = [];
     },
+    galleryLoadStarted(state) {
+      state.galleryStatus = 'loading';
+    },
     galleryLoaded(state, action: PayloadAction<IntruderPhoto[]>) {
       state.galleryStatus = 'loaded';
       state.photos = sortNewestFirst(action.payload);
@@ -69,7 +72,9 @@ export const intrudersSlice = createSlice({
       }
     },
     galleryClosed(state) {
-      state.viewedPhotoIds = state.photos.map(({ id }) => id);
+      if (state.galleryStatus === 'loaded') {
+        state.viewedPhotoIds = state.photos.map(({ id }) => id);
+      }
     },
     photoDeleted(state, { payload: photoId }: PayloadAction<string>) {
       state.photos = state.photos.filter(({ id }) => id !== photoId);
@@ -91,6 +96,7 @@ export const {
   galleryClosed,
   galleryLoaded,
   galleryLoadFailed,
+  galleryLoadStarted,
   interruptionsLogged,
   intrudersLoaded,
   photoDeleted,

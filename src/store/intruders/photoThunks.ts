@@ -1,6 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { galleryLoaded, galleryLoadFailed, photoDeleted, photoSaved } from './intrudersSlice';
+import {
+  galleryLoaded,
+  galleryLoadFailed,
+  galleryLoadStarted,
+  photoDeleted,
+  photoSaved,
+} from './intrudersSlice';
 import {
   getPhotoPath,
   listPhotos,
@@ -21,6 +27,7 @@ import type { AppThunk } from '../types';
 
 export function loadGallery(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
+    dispatch(galleryLoadStarted());
     try {
       dispatch(galleryLoaded(await listPhotos(ports)));
     } catch {

@@ -119,6 +119,19 @@ describe('a stored photo', () => {
     expect(selectNewPhotoIds(app.store.getState())).toEqual([]);
   });
 
+  it('stays viewed when a gallery that could not be listed is closed', async () => {
+    const firstApp = await startWithPhoto();
+    firstApp.store.dispatch(galleryClosed());
+    failFileOperation(firstApp, 'list');
+    const app = await restartApp(firstApp);
+
+    app.store.dispatch(galleryClosed());
+    failFileOperation(app, null);
+    await app.store.dispatch(loadGallery());
+
+    expect(selectNewPhotoIds(app.store.getState())).toEqual([]);
+  });
+
   it('is shared as a JPEG named by its time', async () => {
     const app = await startWithPhoto();
 

@@ -1,7 +1,16 @@
-import { enableAlarm, enterWrongPins, getMissedReasons, getPhotos } from './intruderActions';
+import {
+  enableAlarm,
+  enterWrongPins,
+  failScreenLock,
+  getMissedReasons,
+  getPhotos,
+} from './intruderActions';
 import { recordFailure } from '../../../src/store/attempts/attemptThunks';
 import { CAPTURE_TIMEOUT_MS } from '../../../src/store/intruders/captureListeners';
-import { selectIsCaptureRunning } from '../../../src/store/intruders/intruderSelectors';
+import {
+  selectIsCaptureRunning,
+  selectIsLatestPhotoMissed,
+} from '../../../src/store/intruders/intruderSelectors';
 import { createTestDevice, flushPromises, restartApp, startApp } from '../../support/startApp';
 
 async function startWithHangingCamera() {
@@ -103,6 +112,24 @@ describe('a camera that gives no photo', () => {
 
     expect(getMissedReasons(app)).toEqual([outcome]);
   });
+
+  it.each([
+    [['captured', 'busy'], true],
+    [['busy', 'captured'], false],
+  ])(
+    'after the outcomes %j, reports the latest photo as missed: %s',
+    async (outcomes, expected) => {
+      const app = await startApp();
+
+      for (const outcome of outcomes) {
+        app.device.backgroundCamera.outcome = outcome;
+        app.device.clock.wallTimeMs += 1;
+        await failScreenLock(app);
+      }
+
+      expect(selectIsLatestPhotoMissed(app.store.getState())).toBe(expected);
+    },
+  );
 
   it('logs a missing permission as a refusal', async () => {
     const device = createTestDevice();
