@@ -7,7 +7,6 @@ import { appLocked } from '../../src/store/session/sessionSlice';
 import { settingsChanged } from '../../src/store/settings/settingsSlice';
 import { getUnlockedVault } from '../../src/store/vault/indexThunks';
 import { dismissReport } from '../../src/store/vault/transferThunks';
-import { createDataUri } from '../../src/utils/createDataUri';
 import {
   enterPin,
   enterText,
@@ -72,7 +71,9 @@ describe('adding a photo, then deleting the original', () => {
     await pressButton(PHOTO.name);
 
     const { source } = screen.getByRole('img', { name: PHOTO.name }).findByType(Image).props;
-    expect(source.uri).toBe(createDataUri(PHOTO.bytes, PHOTO.mimeType));
+    expect(source.uri).toBe(
+      `data:image/jpeg;base64,${Buffer.from(PHOTO.bytes).toString('base64')}`,
+    );
   });
 
   it('returns the photo to the gallery on Unhide', async () => {

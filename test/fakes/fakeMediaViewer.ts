@@ -1,6 +1,7 @@
+import { base64 } from '@scure/base';
+
 import type { FakePrivateFiles } from './fakePrivateFiles';
 import type { MediaViewer } from '../../src/ports/mediaViewer';
-import { createDataUri } from '../../src/utils/createDataUri';
 
 /** The components draw nothing. The preview replaces them with browser elements. */
 export class FakeMediaViewer implements MediaViewer {
@@ -8,9 +9,12 @@ export class FakeMediaViewer implements MediaViewer {
   VideoPlayer: MediaViewer['VideoPlayer'] = () => null;
   /** Stands for the other app: it resolves when the owner returns, and rejects when none exists. */
   showDocument: (bytes: Uint8Array, mimeType: string) => Promise<void> = async () => {};
-  readonly createDataUri = createDataUri;
 
   constructor(private readonly privateFiles: FakePrivateFiles) {}
+
+  createDataUri(bytes: Uint8Array, mimeType: string): string {
+    return `data:${mimeType};base64,${base64.encode(bytes)}`;
+  }
 
   async openDocument(uri: string, mimeType: string): Promise<void> {
     const bytes = this.privateFiles.getBytesAtUri(uri);

@@ -12,7 +12,7 @@ function splitName(name: string): { stem: string; extension: string } {
 }
 
 /** Cuts between code points, so that the result is at most `maxSizeBytes` of UTF-8. */
-function truncateText(text: string, maxSizeBytes: number): string {
+function truncateToByteSize(text: string, maxSizeBytes: number): string {
   const encoder = new TextEncoder();
   let prefix = '';
   let sizeBytes = 0;
@@ -33,7 +33,7 @@ export function sanitizeFileName(name: string): string {
     .trim()
     .replace(/^\.|\.$/g, '_');
   const { stem, extension } = splitName(visibleName || FALLBACK_NAME);
-  return truncateText(stem, MAX_NAME_SIZE_BYTES - extension.length) + extension;
+  return truncateToByteSize(stem, MAX_NAME_SIZE_BYTES - extension.length) + extension;
 }
 
 /** Shared storage ignores case, and Apple's file systems also ignore Unicode composition. */
