@@ -33,6 +33,19 @@ export interface BackupResult extends BatchResult {
   backup: BackupRecord;
 }
 
+/** A restore finds entries by name, and a provider can change the name that it is given. */
+async function requireEntryNames(
+  externalFiles: ExternalFiles,
+  directoryUri: string,
+  expectedNames: readonly string[],
+): Promise<void> {
+  const entries = await externalFiles.listDirectory(directoryUri);
+  const names = new Set(entries.map(({ name }) => name.toLowerCase()));
+  if (!expectedNames.every((name) => names.has(name))) {
+    throw new TransferError('unverified');
+  }
+}
+
 async function writeVerifiedFile(
   externalFiles: ExternalFiles,
   directoryUri: string,
@@ -82,9 +95,11 @@ async function copyItemFiles(
     ),
   );
   const thumbnail = await readThumbnail(vault, item.id);
-  for (const [role, bytes] of await encryptSidecarFiles(vault, { ...item, sizeBytes }, thumbnail)) {
+  const sidecarFiles = await encryptSidecarFiles(vault, { ...item, sizeBytes }, thumbnail);
+  for (const [role, bytes] of sidecarFiles) {
     await writeVerifiedFile(externalFiles, directoryUri, role, bytes);
   }
+  await requireEntryNames(externalFiles, directoryUri, ['content', ...sidecarFiles.keys()]);
 }
 
 /** Rejects unless the stored code opens the slot: a backup with any other slot is useless. */
@@ -126,6 +141,10 @@ export async function writeBackup(
       throw new TransferError('cancelled');
     }
     failures = result.failures;
+    // An empty directory would pass for the newest backup.
+    if (copiedItems.length === 0) {
+      throw new TransferError(failures[0]?.reason ?? 'missing');
+    }
 
     const indexBytes = await encryptIndex(vault, { items: copiedItems, lastBackup: null });
     await writeVerifiedFile(externalFiles, backupUri, 'index', indexBytes);
@@ -133,6 +152,8 @@ export async function writeBackup(
     for (const fileName of SLOT_FILE_NAMES) {
       await writeVerifiedFile(externalFiles, backupUri, fileName, slotBytes);
     }
+    const itemIds = copiedItems.map(({ id }) => id);
+    await requireEntryNames(externalFiles, backupUri, [...itemIds, 'index', ...SLOT_FILE_NAMES]);
     return backupUri;
   }
 

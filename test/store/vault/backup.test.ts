@@ -89,6 +89,27 @@ describe('a backup', () => {
     },
   );
 
+  it.each(['content', 'recovery.json'])('fails when the drive renames %s', async (fileName) => {
+    const app = await startWithItems([PHOTO]);
+    const { externalFiles } = app.device;
+    const createFile = externalFiles.createFile.bind(externalFiles);
+    externalFiles.createFile = (parentUri, name) =>
+      createFile(parentUri, name === fileName ? `${name}.bin` : name);
+
+    await app.store.dispatch(backUpVault());
+
+    expect(getReport(app).fatalReason).toBe('unverified');
+  });
+
+  it('leaves nothing on the drive when every item is damaged', async () => {
+    const app = await startWithItems([PHOTO]);
+    await damageItem(app, PHOTO);
+
+    await app.store.dispatch(backUpVault());
+
+    expect(await app.device.externalFiles.listDirectory(DRIVE_URI)).toEqual([]);
+  });
+
   it('fails when the recovery slot belongs to another key', async () => {
     const app = await startWithItems([PHOTO]);
     const otherSlot = (await startVaultApp()).device.privateFiles.files.get('keys/recovery.json');
