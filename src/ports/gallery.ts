@@ -15,6 +15,8 @@ export interface SourceFile extends PickedDocument {
   durationMs: number | null;
   /** True for a plaintext copy that was made for the app, which the caller must delete. */
   isTemporaryCopy: boolean;
+  /** True when the system hides location tags from the reader, so that only the original has them. */
+  isLocationRedacted?: boolean;
 }
 
 /** The phone's photos and videos. All but `pickCopies` and `deleteCopies` need `media` access. */

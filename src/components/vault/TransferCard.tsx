@@ -17,8 +17,7 @@ export default function TransferCard(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const transfer = useAppSelector(selectTransfer);
-  // The system's own dialog stands for the deletion of originals.
-  if (transfer === null || transfer.kind === 'deleteOriginals') {
+  if (transfer === null) {
     return null;
   }
   const { kind, itemNumber, itemCount, percent } = transfer;

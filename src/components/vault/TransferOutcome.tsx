@@ -29,7 +29,7 @@ export default function TransferOutcome(): ReactElement | null {
   const remainingCount = report.remainingCount ?? importedCount;
 
   if ((report.fatalReason || report.failures.length > 0) && reviewedReport !== report) {
-    const closeSheet = importedCount > 0 ? () => setReviewedReport(report) : closeReport;
+    const closeSheet = remainingCount > 0 ? () => setReviewedReport(report) : closeReport;
     return (
       <BottomSheet isVisible title={getReportTitle(report, t)} onDismiss={closeSheet}>
         <FailureList report={report} />

@@ -61,6 +61,7 @@ export const vault = {
   progress: {
     starting: 'Getting ready',
     import: 'Encrypting {{itemNumber}} of {{itemCount}}',
+    deleteOriginals: 'Checking original {{itemNumber}} of {{itemCount}}',
     unhide: 'Unhiding {{itemNumber}} of {{itemCount}}',
     delete: 'Deleting {{itemNumber}} of {{itemCount}}',
     backup: 'Backing up {{itemNumber}} of {{itemCount}}',
@@ -98,6 +99,7 @@ export const vault = {
     more: 'And {{count}} more',
   },
   reasons: {
+    changed: 'It differs from its copy in the vault. Add it again.',
     damaged: 'This item is damaged.',
     missing: 'This item’s file is missing.',
     newerFormat: 'Update Lapwing to open this item.',

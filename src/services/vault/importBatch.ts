@@ -1,5 +1,4 @@
-import { throwUnreadable } from './fileAccess';
-import { deleteTemporaryCopies, importFile } from './importFile';
+import { deleteTemporaryCopies, importFile, readAssetFiles } from './importFile';
 import type { Original } from './originals';
 import { type BatchControl, type BatchResult, runBatch } from './transfer';
 import type { Vault } from './vaultFiles';
@@ -24,8 +23,8 @@ export async function importPickedFiles(
   const result = await runBatch(files, control, async (file, getPassOptions) => {
     const item = await importFile(vault, file, getPassOptions);
     control.onItemAdded(item);
-    if (!file.isTemporaryCopy) {
-      originals.push({ source: 'document', uri: file.uri, itemIds: [item.id] });
+    if (!file.isTemporaryCopy && !file.isLocationRedacted) {
+      originals.push({ source: 'document', name: file.name, uri: file.uri, itemIds: [item.id] });
     }
   });
   await deleteTemporaryCopies(vault.ports, files);
@@ -38,19 +37,16 @@ export async function importGalleryAssets(
   control: ImportControl,
 ): Promise<ImportResult> {
   const originals: Original[] = [];
-  const result = await runBatch(assets, control, async (asset, getPassOptions) => {
-    const files = await vault.ports.gallery.getAssetFiles(asset).catch(throwUnreadable);
-    try {
+  const result = await runBatch(assets, control, (asset, getPassOptions) =>
+    readAssetFiles(vault.ports, asset, async (files) => {
       const itemIds: string[] = [];
       for (const file of files) {
         const item = await importFile(vault, file, getPassOptions);
         control.onItemAdded(item);
         itemIds.push(item.id);
       }
-      originals.push({ source: 'gallery', assetId: asset.id, itemIds });
-    } finally {
-      await deleteTemporaryCopies(vault.ports, files);
-    }
-  });
+      originals.push({ source: 'gallery', name: asset.name, asset, itemIds });
+    }),
+  );
   return { ...result, originals };
 }

@@ -1,9 +1,9 @@
-import { readFrom } from './fileAccess';
+import { readFrom, throwUnreadable } from './fileAccess';
 import { writeItem } from './itemWriter';
 import { type GetPassOptions, ignoreFailure, requireSuccess, TransferError } from './transfer';
 import { getCipherParameters, type Vault, type VaultFilePorts } from './vaultFiles';
 import { getItemKind, MAX_FILE_SIZE_BYTES, UNKNOWN_MIME_TYPE, type VaultItem } from './vaultItem';
-import type { SourceFile } from '../../ports/gallery';
+import type { GalleryAsset, SourceFile } from '../../ports/gallery';
 import type { ByteSink } from '../encryption/segmentPipeline';
 import { encryptStream } from '../encryption/streamCipher';
 
@@ -69,5 +69,19 @@ export async function deleteTemporaryCopies(
 ): Promise<void> {
   for (const file of files.filter(({ isTemporaryCopy }) => isTemporaryCopy)) {
     await ignoreFailure(externalFiles.deleteEntry(file.uri));
+  }
+}
+
+/** Passes every file of `asset` to `readFiles`, and deletes the temporary ones afterwards. */
+export async function readAssetFiles(
+  ports: VaultFilePorts,
+  asset: GalleryAsset,
+  readFiles: (files: SourceFile[]) => Promise<void>,
+): Promise<void> {
+  const files = await ports.gallery.getAssetFiles(asset).catch(throwUnreadable);
+  try {
+    await readFiles(files);
+  } finally {
+    await deleteTemporaryCopies(ports, files);
   }
 }

@@ -2,6 +2,7 @@ import type { StreamOptions } from '../encryption/segmentPipeline';
 import type { DecryptionResult } from '../encryption/streamCipher';
 
 export type FailureReason =
+  | 'changed'
   | 'damaged'
   | 'missing'
   | 'newerFormat'

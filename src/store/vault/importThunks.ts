@@ -1,6 +1,7 @@
 import { addToOpenIndex } from './indexThunks';
-import { awaitPicker, EMPTY_RESULT, runTransfer } from './transferThunks';
+import { awaitPicker, dismissReport, runTransfer } from './transferThunks';
 import { getVaultSession } from './vaultSession';
+import type { PickedDocument } from '../../ports/documentPicker';
 import type { GalleryAsset, SourceFile } from '../../ports/gallery';
 import {
   type ImportControl,
@@ -10,6 +11,10 @@ import {
 } from '../../services/vault/importBatch';
 import { deleteOriginals } from '../../services/vault/originals';
 import type { Vault } from '../../services/vault/vaultFiles';
+import { getItemKind, UNKNOWN_MIME_TYPE } from '../../services/vault/vaultItem';
+import { selectPermissionStatus } from '../permissions/permissionsSlice';
+import { refreshPermissions, requestPermission } from '../permissions/permissionThunks';
+import { waitUntilUnlocked } from '../session/sessionThunks';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 
@@ -48,14 +53,33 @@ export function addFromPhotoPicker(): AppThunk<Promise<void>> {
   };
 }
 
+function isPhotoOrVideo({ mimeType }: PickedDocument): boolean {
+  return getItemKind(mimeType ?? UNKNOWN_MIME_TYPE) !== 'document';
+}
+
+/** Resolves to whether the app has photo access. It never leaves for the system settings. */
+function requestMediaAccess(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    await dispatch(waitUntilUnlocked());
+    await dispatch(refreshPermissions());
+    const status = selectPermissionStatus(getState(), 'media');
+    return status === 'denied' ? dispatch(requestPermission('media')) : status === 'granted';
+  };
+}
+
 export function addFromFilePicker(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
     const picking = ports.documentPicker.pickDocuments({ mimeType: '*/*', allowsMultiple: true });
-    const documents = await dispatch(awaitPicker('import', picking));
-    const files = (documents ?? []).map((document): SourceFile => ({
+    const documents = (await dispatch(awaitPicker('import', picking))) ?? [];
+    const isTemporaryCopy = ports.externalFiles.arePickedDocumentsCopies;
+    // Android removes the location tags from what an app reads without photo access.
+    const lacksMediaAccess =
+      !isTemporaryCopy && documents.some(isPhotoOrVideo) && !(await dispatch(requestMediaAccess()));
+    const files = documents.map((document): SourceFile => ({
       ...document,
       durationMs: null,
-      isTemporaryCopy: ports.externalFiles.arePickedDocumentsCopies,
+      isTemporaryCopy,
+      isLocationRedacted: lacksMediaAccess && isPhotoOrVideo(document),
     }));
     await dispatch(runImport(files, importPickedFiles));
   };
@@ -72,11 +96,13 @@ export function deleteImportedOriginals(): AppThunk<Promise<void>> {
     if (!originals) {
       return;
     }
+    dispatch(dismissReport(report));
     await dispatch(
-      runTransfer('deleteOriginals', async () => {
-        const deletedCount = await deleteOriginals(ports, originals).catch(() => 0);
-        const remainingCount = report.completedCount - deletedCount;
-        return { ...EMPTY_RESULT, completedCount: deletedCount, remainingCount };
+      runTransfer('deleteOriginals', async (vault, control) => {
+        const result = await deleteOriginals(vault, originals, control);
+        const remainingCount =
+          report.completedCount - result.completedCount - result.failures.length;
+        return { ...result, remainingCount };
       }),
     );
   };

@@ -14,7 +14,7 @@ export interface TransferReport extends BatchResult {
   fatalReason?: FailureReason;
   /** After an import: what the owner may now delete. */
   originals?: Original[];
-  /** After the deletion of originals: how many are still outside the vault. */
+  /** After the deletion of originals: how many remain, apart from those in `failures`. */
   remainingCount?: number;
 }
 
