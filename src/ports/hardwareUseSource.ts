@@ -40,8 +40,6 @@ export interface UsageEvent {
 export interface HardwareUseSource {
   /** Delivers the current clients soon after subscription, then each change. A torch is no client. */
   onClientsChange: Subscribe<SensorClients>;
-  /** Delivers whether Lapwing has the microphone open: on subscription, then on each change. */
-  onOwnRecordingChange: Subscribe<boolean>;
   /** Resolves to the events from `startMs` to before `endMs`, oldest first; none without usage access. */
   listUsageEvents(
     types: readonly UsageEventType[],

@@ -26,6 +26,8 @@ export interface ProximityReading {
  */
 export interface SensorSource {
   onAudioChunk: Subscribe<AudioChunk>;
+  /** Delivers whether `onAudioChunk` has a subscriber, at once and on each change. Starts nothing. */
+  onRecordingChange: Subscribe<boolean>;
   /** Delivers about 50 samples per second, in batches of about 100 ms. */
   onAccelerationBatch: Subscribe<AccelerationSample[]>;
   /** Delivers the current reading soon after subscription, then each change. */
@@ -34,3 +36,5 @@ export interface SensorSource {
   isPluggedIn(): Promise<boolean>;
   onPlugChange: Subscribe<boolean>;
 }
+
+export type MicrophoneSensor = Pick<SensorSource, 'onAudioChunk' | 'onRecordingChange'>;

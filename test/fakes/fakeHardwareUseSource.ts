@@ -8,7 +8,7 @@ import {
   type UsageEventType,
 } from '../../src/ports/hardwareUseSource';
 import type { InstalledApp } from '../../src/ports/packageInventory';
-import type { Subscribe, Unsubscribe } from '../../src/ports/subscription';
+import type { Unsubscribe } from '../../src/ports/subscription';
 import { createEmitter } from '../../src/utils/emitter';
 
 /** As on a phone, Lapwing's own recording is one more anonymous client. */
@@ -19,12 +19,9 @@ export class FakeHardwareUseSource implements HardwareUseSource {
   private readonly usageEvents: UsageEvent[] = [];
   private readonly clientChanges = createEmitter<SensorClients>();
 
-  constructor(
-    private readonly core: Pick<CoreFakes, 'clock' | 'eventQueue' | 'permissions'>,
-    readonly onOwnRecordingChange: Subscribe<boolean>,
-  ) {
+  constructor(private readonly core: CoreFakes) {
     let closeOwnRecording: (() => void) | null = null;
-    onOwnRecordingChange((isRecording) => {
+    core.sensorSource.onRecordingChange((isRecording) => {
       // The session follows the request asynchronously.
       void Promise.resolve().then(() => {
         closeOwnRecording?.();

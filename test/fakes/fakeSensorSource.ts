@@ -8,6 +8,7 @@ import type {
 } from '../../src/ports/sensorSource';
 import type { Unsubscribe } from '../../src/ports/subscription';
 import { createEmitter, type Emitter } from '../../src/utils/emitter';
+import { observeSubscribers } from '../../src/utils/observeSubscribers';
 
 const BATCH_INTERVAL_MS = 100;
 const SAMPLE_INTERVAL_MS = 20;
@@ -30,15 +31,16 @@ export class FakeSensorSource implements SensorSource {
   private readonly accelerationEmitter = createEmitter<AccelerationSample[]>();
   private readonly proximityEmitter = createEmitter<ProximityReading>();
   private readonly plugEmitter = createEmitter<boolean>();
+  private readonly microphone = observeSubscribers<AudioChunk>((handler) =>
+    this.subscribeToBatches(this.audioEmitter, handler),
+  );
   private cancelBatch: Unsubscribe | null = null;
 
+  readonly onAudioChunk = this.microphone.subscribe;
+  readonly onRecordingChange = this.microphone.onActiveChange;
   readonly onPlugChange = this.plugEmitter.subscribe;
 
   constructor(private readonly clock: FakeClock) {}
-
-  onAudioChunk(handler: (chunk: AudioChunk) => void): Unsubscribe {
-    return this.subscribeToBatches(this.audioEmitter, handler);
-  }
 
   onAccelerationBatch(handler: (samples: AccelerationSample[]) => void): Unsubscribe {
     return this.subscribeToBatches(this.accelerationEmitter, handler);

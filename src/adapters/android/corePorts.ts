@@ -22,7 +22,7 @@ import type { CorePorts } from '../../ports/corePorts';
 import {
   createCommonPermissionHandlers,
   createCommonPorts,
-  createMicrophoneSubscription,
+  createMicrophoneSensor,
 } from '../common/commonPorts';
 
 /** Call once at start-up: Kotlin has one timer, which two schedulers would overwrite. */
@@ -50,7 +50,7 @@ export function createAndroidCorePorts(): CorePorts {
     screenMonitor: createScreenMonitor(getScreenBinding(), eventQueue),
     sensorSource: {
       ...createAndroidSensorSource(getSensorsBinding(), eventQueue),
-      onAudioChunk: createMicrophoneSubscription(),
+      ...createMicrophoneSensor(),
     },
     telephony: createTelephony(getTelephonyBinding()),
   };

@@ -4,7 +4,6 @@ import { getSharedEventQueue } from './sharedEventQueue';
 import { getHardwareBinding } from '../../../modules/lapwing/src/hardware';
 import type { CorePorts } from '../../ports/corePorts';
 import type { HardwarePorts } from '../../ports/hardwarePorts';
-import { observeSubscribers } from '../../utils/observeSubscribers';
 
 export function createAndroidHardwarePorts(core: CorePorts): HardwarePorts {
   const binding = getHardwareBinding();
@@ -12,16 +11,5 @@ export function createAndroidHardwarePorts(core: CorePorts): HardwarePorts {
     isGranted: () => binding.hasUsageAccess(),
     openSettings: () => binding.openUsageAccessSettings(),
   });
-
-  // Every recording of Lapwing's is a subscription to `onAudioChunk`.
-  const microphone = observeSubscribers(core.sensorSource.onAudioChunk);
-  core.sensorSource.onAudioChunk = microphone.subscribe;
-
-  return {
-    hardwareUseSource: createHardwareUseSource(
-      binding,
-      getSharedEventQueue(),
-      microphone.onActiveChange,
-    ),
-  };
+  return { hardwareUseSource: createHardwareUseSource(binding, getSharedEventQueue()) };
 }

@@ -8,7 +8,6 @@ import {
   USAGE_EVENT_TYPES,
   type HardwareUseSource,
 } from '../../ports/hardwareUseSource';
-import type { Subscribe } from '../../ports/subscription';
 
 const sensorClientsSchema = z.object({
   sensor: z.enum(HARDWARE_SENSORS),
@@ -28,7 +27,6 @@ const usageEventsSchema = z.array(
 export function createHardwareUseSource(
   binding: HardwareBinding,
   eventQueue: NativeEventQueue,
-  onOwnRecordingChange: Subscribe<boolean>,
 ): HardwareUseSource {
   return {
     onClientsChange: shareNativeSource({
@@ -37,7 +35,6 @@ export function createHardwareUseSource(
       start: () => binding.startClientMonitor(),
       stop: () => binding.stopClientMonitor(),
     }),
-    onOwnRecordingChange,
     listUsageEvents: async (types, startMs, endMs) =>
       usageEventsSchema.parse(await binding.listUsageEvents(types, startMs, endMs)),
     openPrivacySettings: () => binding.openPrivacySettings(),

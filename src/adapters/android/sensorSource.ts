@@ -28,7 +28,7 @@ const plugSchema = z
 export function createAndroidSensorSource(
   binding: SensorsBinding,
   eventQueue: NativeEventQueue,
-): Omit<SensorSource, 'onAudioChunk'> {
+): Omit<SensorSource, 'onAudioChunk' | 'onRecordingChange'> {
   return {
     onAccelerationBatch: shareNativeSource({
       subscribe: (emit) =>

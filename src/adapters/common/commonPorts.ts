@@ -28,8 +28,8 @@ import { SOUND_ASSETS } from '../../constants/soundAssets';
 import { i18n } from '../../i18n';
 import type { CorePorts } from '../../ports/corePorts';
 import type { PermissionHandler } from '../../ports/permissions';
-import type { AudioChunk } from '../../ports/sensorSource';
-import type { Subscribe } from '../../ports/subscription';
+import type { MicrophoneSensor } from '../../ports/sensorSource';
+import { observeSubscribers } from '../../utils/observeSubscribers';
 
 export type CommonPorts = Pick<
   CorePorts,
@@ -86,6 +86,9 @@ export function createCommonPermissionHandlers(): Record<
   };
 }
 
-export function createMicrophoneSubscription(): Subscribe<AudioChunk> {
-  return createMicrophoneSource(Audio.AudioModule);
+export function createMicrophoneSensor(): MicrophoneSensor {
+  const { subscribe, onActiveChange } = observeSubscribers(
+    createMicrophoneSource(Audio.AudioModule),
+  );
+  return { onAudioChunk: subscribe, onRecordingChange: onActiveChange };
 }

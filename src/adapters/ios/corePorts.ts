@@ -17,7 +17,7 @@ import type { CorePorts } from '../../ports/corePorts';
 import {
   createCommonPermissionHandlers,
   createCommonPorts,
-  createMicrophoneSubscription,
+  createMicrophoneSensor,
 } from '../common/commonPorts';
 import { logFailure, runLoggingFailure } from '../common/logFailure';
 
@@ -60,7 +60,7 @@ export function createIosCorePorts(): CorePorts {
     sensorSource: {
       ...createPlugSensor(Battery),
       onAccelerationBatch: createAccelerationSubscription(Accelerometer, device),
-      onAudioChunk: createMicrophoneSubscription(),
+      ...createMicrophoneSensor(),
       onProximityReading: createProximitySubscription(device),
     },
     soundPlayer: {

@@ -44,7 +44,7 @@ function startDetection(context: ListenerContext, source: HardwareUseSource): Un
         }
       },
     }),
-    source.onOwnRecordingChange((isRecording) => {
+    ports.sensorSource.onRecordingChange((isRecording) => {
       if (isRecording) {
         detector.registerOwnRecording(ports.clock.getWallTimeMs());
       }

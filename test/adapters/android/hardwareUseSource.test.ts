@@ -11,7 +11,7 @@ function createSource(usageEvents = []) {
   };
   const { eventQueue, enqueueEvent } = createTestEventQueue();
   eventQueue.startDelivery();
-  return { binding, enqueueEvent, source: createHardwareUseSource(binding, eventQueue, jest.fn()) };
+  return { binding, enqueueEvent, source: createHardwareUseSource(binding, eventQueue) };
 }
 
 it('delivers the clients of a sensor', () => {
