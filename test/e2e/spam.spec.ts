@@ -22,6 +22,9 @@ test('spam filter', async ({ preview }) => {
   await preview.pressButton('Save');
   await preview.checkScreen('spam-rule-blank', 'Type something');
   await preview.pressButton('Cancel');
+  await preview.pressButton(/timeshare/);
+  await preview.checkScreen('spam-rule-edit', 'Edit rule');
+  await preview.pressButton('Cancel');
   for (const ruleName of [/timeshare/, /PIZZAGO/, /Harbour Bank/]) {
     await preview.pressButton(ruleName);
     await preview.pressButton('Delete');

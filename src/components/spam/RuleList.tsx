@@ -47,8 +47,8 @@ export default function RuleList({ header }: Props): ReactElement {
         }
       />
       <FloatingButton icon="add" label={t('spam.rules.add')} onPress={() => setIsAdding(true)} />
-      <RuleSheet isVisible={isAdding} onClose={() => setIsAdding(false)} />
-      {editedRule && <RuleSheet isVisible rule={editedRule} onClose={() => setEditedRule(null)} />}
+      {isAdding && <RuleSheet onClose={() => setIsAdding(false)} />}
+      {editedRule && <RuleSheet rule={editedRule} onClose={() => setEditedRule(null)} />}
     </>
   );
 }

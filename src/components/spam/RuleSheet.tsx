@@ -12,16 +12,13 @@ import {
 import { saveRule } from '../../store/spam/ruleThunks';
 import { ruleDeleted } from '../../store/spam/spamSlice';
 import AppText from '../AppText';
-import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import ButtonRow from '../ButtonRow';
 import ChipGroup from '../ChipGroup';
 import ConfirmDialog from '../ConfirmDialog';
-import TextField from '../TextField';
+import FormSheet from '../sms/FormSheet';
+import SheetTextField from '../sms/SheetTextField';
 
 type Props = {
-  /** While hidden, the sheet keeps what was typed. */
-  isVisible: boolean;
   /** The rule to edit. Without it, the sheet adds one. */
   rule?: SpamRule;
   onClose: () => void;
@@ -29,10 +26,11 @@ type Props = {
 
 const NEW_RULE: RuleInput = { kind: 'keyword', value: '', channel: 'both' };
 
-export default function RuleSheet({ isVisible, rule, onClose }: Props): ReactElement {
+export default function RuleSheet({ rule, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [input, setInput] = useState<RuleInput>(rule ?? NEW_RULE);
+  const initialInput: RuleInput = rule ?? NEW_RULE;
+  const [input, setInput] = useState(initialInput);
   const [refusal, setRefusal] = useState<RuleRefusal | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -41,15 +39,10 @@ export default function RuleSheet({ isVisible, rule, onClose }: Props): ReactEle
     setRefusal(null);
   }
 
-  function resetAndClose(): void {
-    updateInput(NEW_RULE);
-    onClose();
-  }
-
   function submitRule(): void {
     const result = dispatch(saveRule(input, rule?.id));
     if (result === null) {
-      resetAndClose();
+      onClose();
     } else {
       setRefusal(result);
     }
@@ -73,10 +66,21 @@ export default function RuleSheet({ isVisible, rule, onClose }: Props): ReactEle
     );
   }
   return (
-    <BottomSheet
-      isVisible={isVisible}
+    <FormSheet
       title={t(rule ? 'spam.rules.edit' : 'spam.rules.add')}
-      onDismiss={onClose}
+      hasChanges={input.value !== initialInput.value}
+      onSave={submitRule}
+      onClose={onClose}
+      footer={
+        rule && (
+          <Button
+            variant="text"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => setIsDeleting(true)}
+          />
+        )
+      }
     >
       <ChipGroup
         isStretched
@@ -88,11 +92,11 @@ export default function RuleSheet({ isVisible, rule, onClose }: Props): ReactEle
         value={input.kind}
         onChange={(kind) => updateInput({ kind })}
       />
-      <TextField
+      <SheetTextField
         label={t(`spam.rules.kinds.${input.kind}.field`)}
         hint={t(`spam.rules.kinds.${input.kind}.hint`)}
         error={refusal && t(`spam.rules.refusals.${refusal}`)}
-        value={input.value}
+        initialText={input.value}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
@@ -110,18 +114,6 @@ export default function RuleSheet({ isVisible, rule, onClose }: Props): ReactEle
         value={input.channel}
         onChange={(channel) => updateInput({ channel })}
       />
-      <ButtonRow>
-        {rule ? (
-          <Button
-            variant="secondary"
-            label={t('common.delete')}
-            onPress={() => setIsDeleting(true)}
-          />
-        ) : (
-          <Button variant="secondary" label={t('common.cancel')} onPress={resetAndClose} />
-        )}
-        <Button label={t('common.save')} onPress={submitRule} />
-      </ButtonRow>
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -20,10 +20,14 @@ async function openScreen(app, rowName) {
 }
 
 describe('Spam Filter', () => {
-  async function addKeyword(keyword) {
+  async function typeKeyword(keyword) {
     await pressRadio(/Rules/);
     await pressButton('Add a rule');
     await enterText('Word or phrase to block', keyword);
+  }
+
+  async function addKeyword(keyword) {
+    await typeKeyword(keyword);
     await pressButton('Save');
   }
 
@@ -43,6 +47,15 @@ describe('Spam Filter', () => {
     await addKeyword('  ');
 
     expect(screen.getByText('Type something for the rule to match.')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a typed rule', async () => {
+    await openScreen(await startFilter(), /Spam Filter/);
+    await typeKeyword('eight');
+
+    await pressButton('Cancel');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
   it('names the keyword that blocked a text', async () => {
