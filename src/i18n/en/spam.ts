@@ -37,7 +37,7 @@ export const spam = {
     spared: {
       title: 'What it leaves alone',
       message:
-        'One-time codes, ordinary bank alerts, chats and texts from your contacts, unless one of your rules matches.',
+        'One-time codes, ordinary bank alerts, chats, emails and texts from your contacts, unless one of your rules matches.',
     },
     inbox: {
       title: 'Texts stay in your inbox',

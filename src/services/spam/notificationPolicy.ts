@@ -28,7 +28,8 @@ export function isEssentialNotification(notification: PostedNotification): boole
   );
 }
 
-export function isChatNotification({
+/** Returns true for a chat or an email. Its sender is only a display name, and can be a contact. */
+export function isPersonalNotification({
   isConversation,
   category,
   packageName,
@@ -36,6 +37,7 @@ export function isChatNotification({
   return (
     isConversation ||
     category === 'msg' ||
+    category === 'email' ||
     MESSAGING_APPS.some((app) => app.packageName === packageName)
   );
 }
@@ -55,12 +57,12 @@ export function listMessages(notification: PostedNotification): IncomingMessage[
   if (notification.isFromSmsApp) {
     return texts.map((body) => ({ channel: 'sms', sender: title, body, app: null }));
   }
-  // The title of a chat is its sender; any other title is part of the message.
-  const isChat = isChatNotification(notification) && title !== '';
+  // The title of a chat or an email is its sender; any other title is part of the message.
+  const hasSenderTitle = isPersonalNotification(notification) && title !== '';
   return texts.map((text) => ({
     channel: 'notification',
-    sender: isChat ? title : appLabel,
-    body: isChat ? text : `${title}\n${text}`.trim(),
+    sender: hasSenderTitle ? title : appLabel,
+    body: hasSenderTitle ? text : `${title}\n${text}`.trim(),
     app: { packageName, label: appLabel },
   }));
 }

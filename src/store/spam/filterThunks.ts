@@ -10,8 +10,8 @@ import { findContactByNumber } from '../../services/sms/trustedContact';
 import { findLoggedItem, type BlockReason } from '../../services/spam/blockedItems';
 import {
   containsSmsCommand,
-  isChatNotification,
   isEssentialNotification,
+  isPersonalNotification,
   isSpamFromApp,
 } from '../../services/spam/notificationPolicy';
 import type { IncomingMessage } from '../../services/spam/spamRules';
@@ -86,7 +86,7 @@ export function filterNotification(
     if (isEssentialNotification(notification)) {
       return;
     }
-    const usesDetection = !notification.isFromSmsApp && !isChatNotification(notification);
+    const usesDetection = !notification.isFromSmsApp && !isPersonalNotification(notification);
     const blocks: { message: IncomingMessage; reason: BlockReason }[] = [];
     for (const message of messages) {
       const reason = await dispatch(findBlockReason(message, { usesDetection }));

@@ -64,6 +64,23 @@ it.each([CHAT, { category: 'msg' }, { packageName: 'com.whatsapp' }])(
   },
 );
 
+it('applies no detection to an email, whose sender can be a contact', async () => {
+  const app = await startFilter();
+
+  await postNotification(app, [PROMOTION], { category: 'email', title: 'Home' });
+
+  expect(getShownTexts(app)).toEqual([PROMOTION]);
+});
+
+it('blocks an email by the name of its sender', async () => {
+  const app = await startFilter();
+  app.store.dispatch(saveRule({ kind: 'sender', value: 'Home', channel: 'notification' }));
+
+  await postNotification(app, [HAM], { category: 'email', title: 'Home' });
+
+  expect(getShownTexts(app)).toEqual([]);
+});
+
 it.each([
   { category: 'call' },
   { category: 'missed_call' },
