@@ -9,14 +9,10 @@ import {
   STRANGER,
 } from './spamApp';
 import { DAY_MS } from '../../../src/constants/time';
-import {
-  capBlockedItems,
-  createBlockedItem,
-  MAX_BLOCKED_ITEM_COUNT,
-} from '../../../src/services/spam/blockedItems';
+import { createBlockedItem, MAX_BLOCKED_ITEM_COUNT } from '../../../src/services/spam/blockedItems';
 import { MAX_RULE_COUNT, MAX_RULE_LENGTH } from '../../../src/services/spam/spamRules';
 import { restoreItem } from '../../../src/store/spam/logThunks';
-import { rulesChanged, spamLogLoaded } from '../../../src/store/spam/spamSlice';
+import { itemBlocked, rulesChanged, spamSlice } from '../../../src/store/spam/spamSlice';
 import { flushPromises, restartApp } from '../../support/startApp';
 
 const MAX_KEY_SIZE_BYTES = 512_000;
@@ -117,7 +113,7 @@ describe('the daily summary', () => {
 });
 
 describe('storage', () => {
-  function createItems({ device }, text) {
+  function createBlockAction(text) {
     const message = {
       channel: 'notification',
       sender: text,
@@ -125,9 +121,13 @@ describe('storage', () => {
       app: { packageName: 'com.example.shop', label: text },
     };
     const reason = { kind: 'keyword', value: 'x' };
-    return Array(100_000).fill(
-      createBlockedItem(message, { id: 'id', reason, blockedAtMs: device.clock.wallTimeMs }),
+    return itemBlocked(
+      createBlockedItem(message, { id: 'id', reason, blockedAtMs: Date.UTC(2030) }),
     );
+  }
+
+  function blockMessages({ store }, text, itemCount) {
+    Array(itemCount).fill(createBlockAction(text)).forEach(store.dispatch);
   }
 
   it.each([
@@ -135,29 +135,31 @@ describe('storage', () => {
     ['typical', SCAM.repeat(2)],
     ['long Hindi', 'क'.repeat(10_000)],
     ['escaped', '\u0001'.repeat(10_000)],
-  ])('stays below 512 KB after 100,000 %s items', async (_, text) => {
+  ])('stays below 512 KB when %s items overflow the log', async (_, text) => {
     const app = await startFilter();
-    app.store.dispatch(
-      spamLogLoaded({ items: capBlockedItems(createItems(app, text)), pendingSummary: null }),
-    );
 
-    await receiveText(app, SCAM);
+    blockMessages(app, text, MAX_BLOCKED_ITEM_COUNT + 100);
 
     expect(await getStoredSizeBytes(app, 'spamLog')).toBeLessThan(MAX_KEY_SIZE_BYTES);
   });
 
+  // The whole store needs about 15 s for this many actions, so they go to the reducer.
+  it('stays below 512 KB after 100,000 items', () => {
+    const actions = Array(100_000).fill(createBlockAction('\u0001'.repeat(10_000)));
+
+    const { log } = actions.reduce(spamSlice.reducer, spamSlice.getInitialState());
+
+    expect(Buffer.byteLength(JSON.stringify(log))).toBeLessThan(MAX_KEY_SIZE_BYTES);
+  });
+
   it('evicts the oldest item from a full log', async () => {
-    const app = await startFilter();
-    app.store.dispatch(
-      spamLogLoaded({ items: capBlockedItems(createItems(app, 'x')), pendingSummary: null }),
+    const app = await blockScam();
+
+    blockMessages(app, 'x', MAX_BLOCKED_ITEM_COUNT);
+
+    expect(getBlockedItems(app).map(({ body }) => body)).toEqual(
+      Array(MAX_BLOCKED_ITEM_COUNT).fill('x'),
     );
-
-    await receiveText(app, SCAM);
-
-    expect(getBlockedItems(app).map(({ body }) => body)).toEqual([
-      SCAM,
-      ...Array(MAX_BLOCKED_ITEM_COUNT - 1).fill('x'),
-    ]);
   });
 
   it('stays below 512 KB with the longest rules', async () => {
