@@ -5,6 +5,7 @@ import { coursePreview } from './features/coursePreview';
 import { hardwarePreview } from './features/hardwarePreview';
 import { intruderPreview } from './features/intruderPreview';
 import { linkPreview } from './features/linkPreview';
+import { protectionPreview } from './features/protectionPreview';
 import { scanPreview } from './features/scanPreview';
 import { smsPreview } from './features/smsPreview';
 import { spamPreview } from './features/spamPreview';
@@ -23,4 +24,5 @@ export const PREVIEW_FEATURES: PreviewFeature[] = [
   spamPreview,
   batteryPreview,
   coursePreview,
+  protectionPreview,
 ];

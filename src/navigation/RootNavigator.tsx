@@ -18,6 +18,7 @@ import OnboardingCredentialScreen from '../screens/onboarding/OnboardingCredenti
 import OnboardingIntroScreen from '../screens/onboarding/OnboardingIntroScreen';
 import OnboardingPermissionScreen from '../screens/onboarding/OnboardingPermissionScreen';
 import OnboardingRecoveryCodeScreen from '../screens/onboarding/OnboardingRecoveryCodeScreen';
+import { protectionScreens } from '../screens/protection/protectionScreens';
 import { scanScreens } from '../screens/scan/scanScreens';
 import { settingsScreens } from '../screens/settings/settingsScreens';
 import { smsScreens } from '../screens/sms/smsScreens';
@@ -76,6 +77,7 @@ const RootStack = createNativeStackNavigator({
         ...spamScreens,
         ...batteryScreens,
         ...courseScreens,
+        ...protectionScreens,
       },
     },
   },

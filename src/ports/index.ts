@@ -4,6 +4,7 @@ import type { CorePorts } from './corePorts';
 import type { HardwarePorts } from './hardwarePorts';
 import type { IntruderPorts } from './intruderPorts';
 import type { LinkPorts } from './linkPorts';
+import type { ProtectionPorts } from './protectionPorts';
 import type { ScanPorts } from './scanPorts';
 import type { SettingsPorts } from './settingsPorts';
 import type { SmsPorts } from './smsPorts';
@@ -21,4 +22,5 @@ export type Ports = CorePorts &
   HardwarePorts &
   LinkPorts &
   SpamPorts &
+  ProtectionPorts &
   BatteryPorts;

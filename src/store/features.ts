@@ -10,6 +10,7 @@ import { intrudersFeature } from './intruders/intrudersFeature';
 import { linksFeature } from './links/linksFeature';
 import { overlayFeature } from './overlay/overlayFeature';
 import { permissionsFeature } from './permissions/permissionsFeature';
+import { protectionFeature } from './protection/protectionFeature';
 import { scanFeature } from './scan/scanFeature';
 import { sessionFeature } from './session/sessionFeature';
 import { settingsFeature } from './settings/settingsFeature';
@@ -38,6 +39,8 @@ export const STORE_FEATURES: StoreFeature[] = [
   spamFeature,
   batteryFeature,
   coursesFeature,
-  // Last, so that the service is not stopped before every feature has stated its demand.
+  // Late, so that the service is not stopped before every feature has stated its demand.
   guardFeature,
+  // Reads the status of every other feature, and states no demand.
+  protectionFeature,
 ];

@@ -15,6 +15,7 @@ import { intrudersSlice } from './intruders/intrudersSlice';
 import { linksSlice } from './links/linksSlice';
 import { permissionsSlice } from './permissions/permissionsSlice';
 import { persistenceSlice } from './persistence/persistenceSlice';
+import { protectionSlice } from './protection/protectionSlice';
 import { scanSlice } from './scan/scanSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { settingsSlice } from './settings/settingsSlice';
@@ -44,4 +45,5 @@ export const rootReducer = combineSlices(
   spamSlice,
   batterySlice,
   coursesSlice,
+  protectionSlice,
 );

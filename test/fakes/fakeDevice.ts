@@ -1,6 +1,7 @@
 import { APP_LOCK_PORTS_ABSENT_ON_IOS, createAppLockFakes } from './appLockFakes';
 import { BATTERY_PORTS_ABSENT_ON_IOS, createBatteryFakes } from './batteryFakes';
 import { CORE_PORTS_ABSENT_ON_IOS, createCoreFakes } from './coreFakes';
+import { FakeBackgroundPolicy } from './fakeBackgroundPolicy';
 import { FakeDeviceLocale } from './fakeDeviceLocale';
 import { createFakeProcess, type FakeProcess } from './fakeProcess';
 import { HARDWARE_PORTS_ABSENT_ON_IOS, createHardwareFakes } from './hardwareFakes';
@@ -34,6 +35,7 @@ const PORTS_ABSENT_ON_IOS = {
   ...LINK_PORTS_ABSENT_ON_IOS,
   ...SPAM_PORTS_ABSENT_ON_IOS,
   ...BATTERY_PORTS_ABSENT_ON_IOS,
+  backgroundPolicy: null,
 };
 
 /** A phone: one fake per port, under the port's name. It outlives the app's processes. */
@@ -45,6 +47,7 @@ export function createFakeDevice(cryptography: Cryptography, platform: FakePlatf
   return {
     platform,
     ...core,
+    backgroundPolicy: new FakeBackgroundPolicy(core),
     deviceLocale: new FakeDeviceLocale(),
     ...createIntruderFakes(core),
     ...createSmsFakes(core),
@@ -69,6 +72,7 @@ export function startFakeProcess({ platform, ...fakes }: FakeDevice): FakeProces
     ports: process.ports,
     endProcess: () => {
       process.endProcess();
+      fakes.backgroundPolicy.recordExit();
       fakes.eventQueue.stopDelivery();
       fakes.guardService.stopService();
     },

@@ -1,6 +1,7 @@
 import * as Localization from 'expo-localization';
 
 import { createAndroidAppLockPorts } from './appLockPorts';
+import { createBackgroundPolicy } from './backgroundPolicy';
 import { createAndroidBatteryPorts } from './batteryPorts';
 import { createAndroidCorePorts } from './corePorts';
 import { createAndroidHardwarePorts } from './hardwarePorts';
@@ -10,6 +11,7 @@ import { createAndroidScanPorts } from './scanPorts';
 import { createAndroidSmsPorts } from './smsPorts';
 import { createAndroidSpamPorts } from './spamPorts';
 import { createAndroidVaultPorts } from './vaultPorts';
+import { getProtectionBinding } from '../../../modules/lapwing/src/protection';
 import type { Ports } from '../../ports';
 import { createDeviceLocale } from '../common/deviceLocale';
 
@@ -18,6 +20,7 @@ export function createAndroidPorts(): Ports {
   const core = createAndroidCorePorts();
   return {
     ...core,
+    backgroundPolicy: createBackgroundPolicy(getProtectionBinding()),
     deviceLocale: createDeviceLocale(Localization),
     ...createAndroidIntruderPorts(core),
     ...createAndroidSmsPorts(core),

@@ -18,6 +18,7 @@ export function createIosPorts(): Ports {
   const core = createIosCorePorts();
   return {
     ...core,
+    backgroundPolicy: null,
     deviceLocale: createDeviceLocale(Localization),
     ...createIosIntruderPorts(core),
     ...createIosSmsPorts(core),

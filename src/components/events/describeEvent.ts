@@ -8,6 +8,7 @@ import { batteryEventDescribers } from '../battery/batteryEventDescribers';
 import { hardwareEventDescribers } from '../hardware/hardwareEventDescribers';
 import { intruderEventDescribers } from '../intruders/intruderEventDescribers';
 import { linkEventDescribers } from '../links/linkEventDescribers';
+import { protectionEventDescribers } from '../protection/protectionEventDescribers';
 import { scanEventDescribers } from '../scan/scanEventDescribers';
 import { smsEventDescribers } from '../sms/smsEventDescribers';
 import { spamEventDescribers } from '../spam/spamEventDescribers';
@@ -24,6 +25,7 @@ const DESCRIBERS: DescribersByKind<EventDetail> = {
   ...linkEventDescribers,
   ...spamEventDescribers,
   ...batteryEventDescribers,
+  ...protectionEventDescribers,
 };
 
 export function describeEvent(detail: EventDetail, t: TFunction): EventDescription {

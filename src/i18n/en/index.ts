@@ -11,6 +11,7 @@ import { intruders } from './intruders';
 import { links } from './links';
 import { onboarding } from './onboarding';
 import { permissions } from './permissions';
+import { protection } from './protection';
 import { scan } from './scan';
 import { settings } from './settings';
 import { shell } from './shell';
@@ -38,4 +39,5 @@ export const en = {
   spam,
   battery,
   courses,
+  protection,
 } as const;

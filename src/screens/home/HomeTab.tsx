@@ -11,6 +11,8 @@ import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Logo from '../../components/Logo';
+import ProtectionBanner from '../../components/protection/ProtectionBanner';
+import ProtectionRow from '../../components/protection/ProtectionRow';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionHeading from '../../components/SectionHeading';
@@ -56,7 +58,11 @@ export default function HomeTab(): ReactElement {
   return (
     <Screen hasTabBar header={header}>
       <StorageBanner />
+      <ProtectionBanner />
       <ScoreCard />
+      <ListGroup>
+        <ProtectionRow />
+      </ListGroup>
       <SectionHeading title={t('home.alarms')} note={t('home.armedCount', { count: armedCount })} />
       <View style={styles.shortcuts}>
         {SENSOR_MODES.map((mode) => (

@@ -6,6 +6,7 @@ import { batteryEventSchemas } from '../battery/batteryEvents';
 import { hardwareEventSchemas } from '../hardware/hardwareEvents';
 import { intruderEventSchemas } from '../intruders/intruderEvents';
 import { linkEventSchemas } from '../links/linkEvents';
+import { protectionEventSchemas } from '../protection/protectionEvents';
 import { scanEventSchemas } from '../scan/scanEvents';
 import { smsEventSchemas } from '../sms/smsEvents';
 import { spamEventSchemas } from '../spam/spamEvents';
@@ -23,6 +24,7 @@ export const EVENT_TYPES = [
   'battery',
   'credential',
   'privacy',
+  'protection',
   'system',
 ] as const;
 
@@ -40,6 +42,7 @@ const eventDetailSchema = z.discriminatedUnion('kind', [
   ...linkEventSchemas,
   ...spamEventSchemas,
   ...batteryEventSchemas,
+  ...protectionEventSchemas,
 ]);
 
 export type EventDetail = z.infer<typeof eventDetailSchema>;

@@ -1,0 +1,54 @@
+import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
+import { logInterruption, recordHeartbeat } from '../../src/store/protection/protectionThunks';
+import type { FakeDevice } from '../../test/fakes/fakeDevice';
+import type { PreviewFeature, SimulatorSection } from '../previewFeature';
+
+const DEMO_INTERRUPTION_AGE_MS = 50 * HOUR_MS;
+
+function getProtectionSection(device: FakeDevice): SimulatorSection {
+  const { backgroundPolicy, guardService } = device;
+  const { openedPage } = backgroundPolicy;
+  return {
+    title: 'Protection status',
+    status: openedPage === null ? undefined : `Opened the ${openedPage} settings`,
+    controls: [
+      {
+        type: 'button',
+        label: 'Kill the guard service',
+        onPress: () => guardService.stopService(),
+      },
+      {
+        type: 'checkbox',
+        label: 'Battery use restricted',
+        isChecked: backgroundPolicy.isRestricted,
+        onChange: (isRestricted) => (backgroundPolicy.isRestricted = isRestricted),
+      },
+      {
+        type: 'checkbox',
+        label: 'Made by Xiaomi',
+        isChecked: backgroundPolicy.manufacturer === 'Xiaomi',
+        onChange: (isXiaomi) => (backgroundPolicy.manufacturer = isXiaomi ? 'Xiaomi' : 'Google'),
+      },
+    ],
+  };
+}
+
+export const protectionPreview: PreviewFeature = {
+  addDemoData: ({ clock }, { dispatch }) => {
+    clock.wallTimeMs -= DEMO_INTERRUPTION_AGE_MS;
+    dispatch(
+      logInterruption({
+        cause: 'deviceRestarted',
+        featureIds: ['clap'],
+        startMs: clock.wallTimeMs - 12 * MINUTE_MS,
+        endMs: clock.wallTimeMs,
+        isStartEstimated: true,
+      }),
+    );
+    clock.wallTimeMs += DEMO_INTERRUPTION_AGE_MS;
+    // Earlier heartbeats carry the dates that other demo data set.
+    dispatch(recordHeartbeat());
+  },
+  getSimulatorSections: (device) =>
+    device.platform === 'ios' ? [] : [getProtectionSection(device)],
+};

@@ -1,0 +1,5 @@
+import type { BackgroundPolicy } from './backgroundPolicy';
+
+export interface ProtectionPorts {
+  backgroundPolicy: BackgroundPolicy | null;
+}

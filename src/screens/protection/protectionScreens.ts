@@ -1,0 +1,3 @@
+import ProtectionStatusScreen from './ProtectionStatusScreen';
+
+export const protectionScreens = { ProtectionStatus: ProtectionStatusScreen };

@@ -1,0 +1,109 @@
+import {
+  selectFeatureStatuses,
+  selectInterruptingOutages,
+  selectNextStartedFeatureIds,
+  selectOutages,
+  selectProcessFeatureIds,
+} from './protectionSelectors';
+import {
+  featuresEnabled,
+  outageConfirmed,
+  outageEnded,
+  protectionDataLoaded,
+  protectionDataSchema,
+  selectProtectionData,
+  startedFeaturesChanged,
+} from './protectionSlice';
+import {
+  checkBackgroundRestriction,
+  checkSystemSettings,
+  logDowntime,
+  recordHeartbeat,
+  trackOutages,
+} from './protectionThunks';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import type { Unsubscribe } from '../../ports/subscription';
+import {
+  ENABLING_PERMISSIONS,
+  FEATURE_IDS,
+  type FeatureId,
+} from '../../services/protection/featureStatus';
+import { logError } from '../../utils/logError';
+import { scheduleRepeatingTask } from '../../utils/scheduleRepeatingTask';
+import { selectIsForeground } from '../app/appSlice';
+import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
+import { definePersistedSlice } from '../persistence/persistedSlice';
+import { selectSettings } from '../settings/settingsSlice';
+import type { ListenerContext, RootState, StoreFeature } from '../types';
+
+const HEARTBEAT_INTERVAL_MS = 15 * MINUTE_MS;
+
+/** The service and its microphone access take a moment to start. */
+const OUTAGE_GRACE_PERIOD_MS = 3 * SECOND_MS;
+
+function selectPermittedFeatureIds(state: RootState): FeatureId[] {
+  if (!selectSettings(state).isOnboardingComplete) {
+    return [];
+  }
+  return FEATURE_IDS.filter((featureId) => {
+    const kind = ENABLING_PERMISSIONS[featureId];
+    return kind !== undefined && selectIsPermissionGranted(state, kind);
+  });
+}
+
+function startHeartbeat({ dispatch, ports }: ListenerContext): Unsubscribe {
+  const cancelTask = scheduleRepeatingTask(ports.scheduler, HEARTBEAT_INTERVAL_MS, () => {
+    dispatch(recordHeartbeat());
+    dispatch(checkSystemSettings()).catch(logError);
+  });
+  // The screen is turned on shortly before a phone is switched off.
+  const unsubscribe = ports.screenMonitor?.onScreenEvent(() => dispatch(recordHeartbeat()));
+  return () => {
+    cancelTask();
+    unsubscribe?.();
+  };
+}
+
+function startGracePeriod({ dispatch, ports: { scheduler } }: ListenerContext): Unsubscribe {
+  const cancelTask = scheduler.scheduleTask(OUTAGE_GRACE_PERIOD_MS, () =>
+    dispatch(outageConfirmed()),
+  );
+  return () => {
+    cancelTask();
+    dispatch(outageEnded());
+  };
+}
+
+export const protectionFeature: StoreFeature = {
+  persistedSlices: [
+    definePersistedSlice({
+      name: 'protection',
+      version: 1,
+      schema: protectionDataSchema,
+      selectData: selectProtectionData,
+      createLoadedAction: protectionDataLoaded,
+    }),
+  ],
+  startListeners: (context) => {
+    const { dispatch, getState, runWhile, watchState } = context;
+    const { heartbeat } = selectProtectionData(getState());
+    if (heartbeat !== null) {
+      dispatch(logDowntime(heartbeat)).catch(logError);
+    }
+    watchState(selectPermittedFeatureIds, (featureIds) => dispatch(featuresEnabled(featureIds)));
+    watchState(selectIsForeground, () => dispatch(checkBackgroundRestriction()));
+    watchState(selectNextStartedFeatureIds, (featureIds) =>
+      dispatch(startedFeaturesChanged(featureIds)),
+    );
+    watchState(selectInterruptingOutages, (outages) => dispatch(trackOutages(outages)));
+    watchState(selectProcessFeatureIds, () => dispatch(recordHeartbeat()));
+    runWhile(
+      (state) => selectFeatureStatuses(state).some(({ needsProcess }) => needsProcess),
+      () => startHeartbeat(context),
+    );
+    runWhile(
+      (state) => selectOutages(state).length > 0,
+      () => startGracePeriod(context),
+    );
+  },
+};

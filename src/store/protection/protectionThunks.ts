@@ -1,0 +1,81 @@
+import { selectProcessFeatureIds } from './protectionSelectors';
+import {
+  backgroundRestrictionChecked,
+  heartbeatRecorded,
+  openInterruptionsChanged,
+  selectProtectionData,
+} from './protectionSlice';
+import type { Clock } from '../../ports/clock';
+import type { Problem } from '../../services/protection/featureStatus';
+import {
+  closeInterruption,
+  getDowntime,
+  MIN_INTERRUPTION_MS,
+  updateOpenInterruptions,
+  type Heartbeat,
+  type Interruption,
+  type Timestamp,
+} from '../../services/protection/interruptions';
+import { checkAlarmStream } from '../alarms/armingThunks';
+import { logEvent } from '../events/eventThunks';
+import { refreshPermissions } from '../permissions/permissionThunks';
+import type { AppThunk } from '../types';
+
+function getTimestamp(clock: Clock): Timestamp {
+  return { wallTimeMs: clock.getWallTimeMs(), ...clock.getMonotonicTime() };
+}
+
+export function checkBackgroundRestriction(): AppThunk {
+  return (dispatch, _getState, { ports: { backgroundPolicy } }) => {
+    dispatch(backgroundRestrictionChecked(backgroundPolicy?.isBackgroundRestricted() ?? false));
+  };
+}
+
+/** Reads the settings whose changes the system does not report. */
+export function checkSystemSettings(): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    dispatch(checkBackgroundRestriction());
+    dispatch(checkAlarmStream());
+    await dispatch(refreshPermissions());
+  };
+}
+
+export function recordHeartbeat(): AppThunk {
+  return (dispatch, getState, { ports }) => {
+    const featureIds = selectProcessFeatureIds(getState());
+    const recordedAt = getTimestamp(ports.clock);
+    dispatch(heartbeatRecorded(featureIds.length > 0 ? { recordedAt, featureIds } : null));
+  };
+}
+
+/** Ignores an interruption that is shorter than `MIN_INTERRUPTION_MS`. */
+export function logInterruption(interruption: Interruption): AppThunk {
+  return (dispatch) => {
+    if (interruption.endMs - interruption.startMs >= MIN_INTERRUPTION_MS) {
+      dispatch(logEvent('protection', { kind: 'protectionInterrupted', ...interruption }));
+    }
+  };
+}
+
+/** Logs the time since the end of the process that recorded `heartbeat`. */
+export function logDowntime(heartbeat: Heartbeat): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports: { backgroundPolicy, clock } }) => {
+    const now = getTimestamp(clock);
+    const exits = await backgroundPolicy?.listProcessExits().catch(() => null);
+    dispatch(logInterruption(getDowntime(heartbeat, exits ?? [], now)));
+  };
+}
+
+/** Opens an interruption for each new cause in `outages`, and logs those whose cause is gone. */
+export function trackOutages(outages: Problem[]): AppThunk {
+  return (dispatch, getState, { ports }) => {
+    const now = getTimestamp(ports.clock);
+    const { openInterruptions } = selectProtectionData(getState());
+    dispatch(openInterruptionsChanged(updateOpenInterruptions(openInterruptions, outages, now)));
+    for (const interruption of openInterruptions) {
+      if (!outages.some(({ cause }) => cause === interruption.cause)) {
+        dispatch(logInterruption(closeInterruption(interruption, now)));
+      }
+    }
+  };
+}
