@@ -40,6 +40,13 @@ export class FakeGallery implements Gallery, GalleryWriter {
     return asset;
   }
 
+  /** Copies the lists of assets and drafts, without their files. */
+  copyAssetsFrom(source: FakeGallery): void {
+    this.assets = [...source.assets];
+    this.drafts = [...source.drafts];
+    this.fileCount = source.fileCount;
+  }
+
   getBytes(assetId: string): Uint8Array {
     return this.privateFiles.externalFiles.get(assetId) ?? new Uint8Array();
   }
