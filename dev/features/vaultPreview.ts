@@ -1,3 +1,4 @@
+import { DIRECTORIES } from '../../src/constants/directories';
 import { DAY_MS, SECOND_MS } from '../../src/constants/time';
 import { loadRecoveryCode } from '../../src/store/session/recoveryThunks';
 import { backUpVault } from '../../src/store/vault/backupThunks';
@@ -49,6 +50,13 @@ function damageLastContent(files: Map<string, Uint8Array>): void {
   bytes?.set([(bytes.at(-1) ?? 0) ^ 1], bytes.length - 1);
 }
 
+/** Stores the vault's present files where "Start again" would have moved them. */
+function copyVaultToArchive(files: Map<string, Uint8Array>): void {
+  for (const [path, bytes] of [...files].filter(([path]) => /^(keys|vault)\//.test(path))) {
+    files.set(`${DIRECTORIES.archive}/1/${path}`, bytes.slice());
+  }
+}
+
 function createCheckbox<Key extends string>(
   label: string,
   target: Record<NoInfer<Key>, boolean>,
@@ -89,6 +97,19 @@ function getVaultSection(device: FakeDevice): SimulatorSection {
         label: 'Delete older backups',
         onPress: () =>
           Promise.all(backupUris.slice(0, -1).map((uri) => externalFiles.deleteEntry(uri))),
+      },
+      {
+        type: 'button',
+        label: 'Add an old vault',
+        onPress: () => copyVaultToArchive(privateFiles.files),
+      },
+      {
+        type: 'button',
+        label: 'Edit the newest photo',
+        onPress: () =>
+          gallery.assets
+            .slice(0, 1)
+            .forEach(({ id }) => externalFiles.files.set(id, drawLandscape(99))),
       },
       createCheckbox('Gallery deletion allowed', gallery, 'isDeletionAllowed'),
       createCheckbox('Limited photo access', gallery, 'hasLimitedAccess'),

@@ -86,8 +86,16 @@ test('the owner backs up, empties and restores the vault', async ({ preview }) =
   await preview.checkScreen('vault-restore-code', 'Found 15 items');
   await preview.pressButton('Continue');
   await preview.checkScreen('vault-restore-result', '14 items restored');
+  await preview.pressSimulatorButton('Add an old vault');
   await preview.pressButton('Done');
-  await expect(preview.getText(/^14 items · /)).toBeVisible();
+  await preview.checkScreen('vault-archive', /^14 items · /);
+  await preview.pressButton('Restore');
+  await preview.checkScreen('vault-restore-archive', 'Find your backup');
+  await preview.pressButton('Restore');
+  await preview.phone.getByRole('textbox').fill(code);
+  await preview.pressButton('Continue');
+  await preview.pressButton('Done');
+  await expect(preview.getText(/^15 items · /)).toBeVisible();
 });
 
 test('the vault explains each failure', async ({ preview }) => {
@@ -103,6 +111,15 @@ test('the vault explains each failure', async ({ preview }) => {
   await preview.checkScreen('vault-failures', 'Nothing was added');
   await preview.pressButton('OK');
   await preview.setSimulatorCheckbox('No space for files', false);
+
+  await openGalleryPicker(preview);
+  await preview.pressControl('checkbox', 'IMG_2289.jpg');
+  await preview.pressButton('Add 1 item');
+  await expect(preview.getText('Delete the original?')).toBeVisible();
+  await preview.pressSimulatorButton('Edit the newest photo');
+  await confirmDeletion(preview);
+  await preview.checkScreen('vault-original-changed', 'No original was deleted');
+  await preview.pressButton('OK');
 
   await openGalleryPicker(preview);
   await preview.setSimulatorCheckbox('media', false);
