@@ -12,6 +12,10 @@ export interface ExternalFiles {
   arePickedDocumentsCopies: boolean;
   /** Resolves to the directory's URI; to null when the picker is dismissed. */
   pickDirectory(): Promise<string | null>;
+  /** Resolves to opaque text with which a later process regains access to a picked directory. */
+  createBookmark(directoryUri: string): Promise<string>;
+  /** Regains access to the directory, and resolves to its current URI. */
+  resolveBookmark(bookmark: string): Promise<string>;
   listDirectory(directoryUri: string): Promise<DirectoryEntry[]>;
   /** Resolves to the URI of the new directory. */
   createDirectory(parentUri: string, name: string): Promise<string>;

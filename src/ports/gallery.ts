@@ -24,7 +24,7 @@ export interface Gallery {
   /** Resolves to the `limit` newest assets, newest first. */
   listAssets(limit: number): Promise<GalleryAsset[]>;
   onChange: Subscribe<void>;
-  /** Resolves to every file of the asset. A Live Photo has two. */
+  /** Resolves to every file of the asset, in a stable order. An edited or Live Photo has several. */
   getAssetFiles(asset: GalleryAsset): Promise<SourceFile[]>;
   hasAsset(assetId: string): Promise<boolean>;
   /** Shows the system's confirmation, and rejects when the owner refuses it. */

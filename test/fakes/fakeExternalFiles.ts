@@ -5,6 +5,7 @@ import { createMemorySink, createMemorySource } from '../../src/services/encrypt
 
 export const DRIVE_URI = 'content://drive';
 
+const BOOKMARK_PREFIX = 'bookmark:';
 const MAX_NAME_SIZE_BYTES = 255;
 
 /** Throws unless a FAT drive accepts `name`. */
@@ -47,6 +48,14 @@ export class FakeExternalFiles implements ExternalFiles {
 
   pickDirectory(): Promise<string | null> {
     return this.chooseDirectory();
+  }
+
+  async createBookmark(directoryUri: string): Promise<string> {
+    return BOOKMARK_PREFIX + directoryUri;
+  }
+
+  async resolveBookmark(bookmark: string): Promise<string> {
+    return bookmark.slice(BOOKMARK_PREFIX.length);
   }
 
   async listDirectory(directoryUri: string): Promise<DirectoryEntry[]> {

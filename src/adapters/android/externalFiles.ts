@@ -22,6 +22,9 @@ export function createAndroidExternalFiles(
   return {
     arePickedDocumentsCopies: false,
     pickDirectory: () => pickDirectory(picker),
+    // The picker takes a persistable permission, so the URI itself stays valid.
+    createBookmark: (directoryUri) => Promise.resolve(directoryUri),
+    resolveBookmark: (bookmark) => Promise.resolve(bookmark),
     listDirectory: async (uri) => entriesSchema.parse(await binding.listDocuments(uri)),
     createDirectory: async (parentUri, name) =>
       uriSchema.parse(await binding.createDocument(parentUri, DIRECTORY_MIME_TYPE, name)),

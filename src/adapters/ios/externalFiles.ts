@@ -1,5 +1,6 @@
 import type * as FileSystem from 'expo-file-system';
 
+import type { IosDevice } from '../../../modules/lapwing/src/iosDevice';
 import type { ExternalFiles } from '../../ports/externalFiles';
 import { pickDirectory } from '../common/directoryPicker';
 import {
@@ -11,7 +12,7 @@ import {
 
 export function createIosExternalFiles(
   fileSystem: Pick<typeof FileSystem, 'Directory' | 'File' | 'FileMode'>,
-  nativeFiles: NativeFiles,
+  nativeFiles: NativeFiles & Pick<IosDevice, 'createBookmark' | 'resolveBookmark'>,
 ): ExternalFiles {
   const { Directory, File } = fileSystem;
 
@@ -23,6 +24,11 @@ export function createIosExternalFiles(
   return {
     arePickedDocumentsCopies: true,
     pickDirectory: () => pickDirectory(Directory),
+    // A provider that refuses a bookmark must not block an export. Its URI works once picked again.
+    createBookmark: (directoryUri) =>
+      nativeFiles.createBookmark(directoryUri).catch(() => directoryUri),
+    resolveBookmark: async (bookmark) =>
+      bookmark.startsWith('file:') ? bookmark : await nativeFiles.resolveBookmark(bookmark),
     listDirectory: (uri) =>
       runAsPromise(() =>
         new Directory(uri).list().map((entry) => ({

@@ -20,6 +20,7 @@ export const vault = {
   options: 'Vault options',
   damagedSection: 'Needs attention',
   unnamedItem: 'Damaged item',
+  editedName: '{{name}} (edited)',
   filter: {
     label: 'Show',
     all: 'All',

@@ -56,7 +56,7 @@ export function runTransfer(
       session.abortController = new AbortController();
       session.updateSnapshot({ report: null });
       dispatch(transferProgressed({ kind, itemNumber: 0, itemCount: 0, percent: 0 }));
-      // iOS grants access to a directory only after it is picked, so start-up can leave some behind.
+      // A drive that was disconnected at start-up may be back.
       await ignoreFailure(deletePartialExports(vault.ports));
 
       const control = dispatch(createControl(kind, session.abortController.signal));

@@ -1,7 +1,8 @@
 import path from 'node:path';
 
 import { createGallery } from '../../../src/adapters/common/gallery';
-import { addLivePhotoSupport } from '../../../src/adapters/ios/livePhotos';
+import { addAssetResources } from '../../../src/adapters/ios/assetResources';
+import { FakePrivateFiles } from '../../fakes/fakePrivateFiles';
 
 const MIME_TYPES = { '.jpg': 'image/jpeg', '.heic': 'image/heic', '.mov': 'video/quicktime' };
 const ASSET = { id: 'ph://1', kind: 'photo', name: 'Café 01.HEIC', durationMs: null };
@@ -23,12 +24,9 @@ function createLibraries(assetMethods = {}, metadata = []) {
   return {
     deletedPaths,
     fileSystem: {
-      Directory: jest.fn((_parent, name) => ({
-        ...createEntry(name),
-        list: () => ['1.MOV', 'other.tmp'].map(createEntry),
-      })),
+      Directory: jest.fn((_parent, name) => createEntry(name)),
       File: jest.fn((_parent, name) => ({ type: MIME_TYPES[path.extname(name).toLowerCase()] })),
-      Paths: { basename: path.basename, extname: path.extname, document: {} },
+      Paths: { basename: path.basename, extname: path.extname },
     },
     imagePicker: {
       launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
@@ -37,7 +35,6 @@ function createLibraries(assetMethods = {}, metadata = []) {
     mediaLibrary: {
       Asset: Object.assign(Asset, { delete: jest.fn() }),
       AssetField: {},
-      MediaSubtype: { LIVE_PHOTO: 'livePhoto' },
       MediaType: { IMAGE: 'image', VIDEO: 'video' },
       Query: jest.fn(() => query),
     },
@@ -94,46 +91,87 @@ describe('createGallery', () => {
 
     expect(await createGallery(libraries).pickCopies()).toMatchObject(expectedFiles);
   });
-});
-
-describe('addLivePhotoSupport', () => {
-  function createLiveGallery(subtypes, videoUri) {
-    const libraries = createLibraries({
-      getMediaSubtypes: async () => subtypes,
-      getLivePhotoVideoUri: async () => videoUri,
-    });
-    const gallery = addLivePhotoSupport(
-      createGallery(libraries),
-      libraries.mediaLibrary,
-      libraries.fileSystem,
-    );
-    return { gallery, deletedPaths: libraries.deletedPaths };
-  }
-
-  it('adds the video of a Live Photo as a temporary copy', async () => {
-    const { gallery } = createLiveGallery(['livePhoto'], 'file:///tmp/1.MOV');
-
-    expect(await gallery.getAssetFiles(ASSET)).toMatchObject([
-      { name: 'Café 01.HEIC', isTemporaryCopy: false },
-      { name: 'Café 01.MOV', mimeType: 'video/quicktime', isTemporaryCopy: true },
-    ]);
-  });
-
-  it('adds nothing to a still photo', async () => {
-    expect(await createLiveGallery([], null).gallery.getAssetFiles(ASSET)).toHaveLength(1);
-  });
-
-  it('rejects when the video is unavailable', async () => {
-    await expect(
-      createLiveGallery(['livePhoto'], null).gallery.getAssetFiles(ASSET),
-    ).rejects.toThrow('unavailable');
-  });
 
   it('deletes the plaintext that each library leaves', async () => {
-    const { gallery, deletedPaths } = createLiveGallery([], null);
+    const libraries = createLibraries();
 
-    await gallery.deleteCopies();
+    await createGallery(libraries).deleteCopies();
 
-    expect(deletedPaths).toEqual(['ImagePicker', 'ImageManipulator', '1.MOV']);
+    expect(libraries.deletedPaths).toEqual(['ImagePicker', 'ImageManipulator']);
+  });
+});
+
+describe('addAssetResources', () => {
+  const VIDEO_ASSET = { ...ASSET, kind: 'video', name: 'Clip.mov' };
+
+  /** `extensionsByType` has one resource for each `PHAssetResourceType` value. */
+  function createIosGallery(extensionsByType) {
+    const libraries = createLibraries();
+    const privateFiles = new FakePrivateFiles();
+    const resources = Object.entries(extensionsByType).map(([type, extension]) => ({
+      type: Number(type),
+      uri: `file:///export/${type}.${extension}`,
+    }));
+    const device = {
+      countAssetResources: async () => resources.length,
+      exportAssetResources: async (_localId, types) =>
+        resources.filter(({ type }) => types.includes(type)),
+    };
+    const gallery = addAssetResources(
+      createGallery(libraries),
+      device,
+      libraries.fileSystem,
+      privateFiles,
+    );
+    return { device, gallery, privateFiles };
+  }
+
+  it.each([
+    ['a photo', ASSET, { 1: 'heic' }, ['Café 01.HEIC']],
+    ['a Live Photo', ASSET, { 1: 'heic', 9: 'mov' }, ['Café 01.HEIC', 'Café 01.mov']],
+    ['a RAW pair', ASSET, { 1: 'heic', 4: 'dng' }, ['Café 01.HEIC', 'Café 01.dng']],
+    [
+      'an edited photo',
+      ASSET,
+      { 1: 'heic', 5: 'jpg', 7: 'plist' },
+      ['Café 01.HEIC', 'Café 01 (edited).jpg'],
+    ],
+    [
+      'an edited video',
+      VIDEO_ASSET,
+      { 2: 'mov', 6: 'mov', 7: 'plist' },
+      ['Clip.mov', 'Clip (edited).mov'],
+    ],
+  ])(
+    'exports every media file of %s as a temporary copy',
+    async (_kind, asset, resources, expectedNames) => {
+      const files = await createIosGallery(resources).gallery.getAssetFiles(asset);
+
+      expect(files).toMatchObject(expectedNames.map((name) => ({ name, isTemporaryCopy: true })));
+    },
+  );
+
+  it('reads an unedited video in place', async () => {
+    const files = await createIosGallery({ 2: 'mov' }).gallery.getAssetFiles(VIDEO_ASSET);
+
+    expect(files).toMatchObject([{ isTemporaryCopy: false }]);
+  });
+
+  it('rejects an asset whose original is unavailable', async () => {
+    const { gallery } = createIosGallery({ 5: 'jpg' });
+
+    await expect(gallery.getAssetFiles(ASSET)).rejects.toThrow('no original resource');
+  });
+
+  it('deletes what a failed export has written', async () => {
+    const { device, gallery, privateFiles } = createIosGallery({});
+    device.exportAssetResources = async () => {
+      await privateFiles.replaceFile('staging/assetResources/1.heic', Uint8Array.of(1));
+      throw new Error('The network is offline');
+    };
+
+    await Promise.allSettled([gallery.getAssetFiles(ASSET)]);
+
+    expect(privateFiles.files.size).toBe(0);
   });
 });

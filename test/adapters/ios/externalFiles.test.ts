@@ -48,6 +48,24 @@ describe('createIosExternalFiles', () => {
     expect(fs.existsSync(path.join(directory, relativePath))).toBe(false);
   });
 
+  it.each([
+    ['the current URI', () => Promise.resolve('Ym9vaw=='), 'file:///moved/'],
+    [
+      'the picked URI when the provider refuses one',
+      () => Promise.reject(new Error('EPERM')),
+      'file:///picked/',
+    ],
+  ])('resolves a bookmark to %s', async (_result, createBookmark, expectedUri) => {
+    const files = createIosExternalFiles(createNodeFileSystem(directory), {
+      createBookmark,
+      resolveBookmark: async () => 'file:///moved/',
+    });
+
+    const bookmark = await files.createBookmark('file:///picked/');
+
+    expect(await files.resolveBookmark(bookmark)).toBe(expectedUri);
+  });
+
   it('turns an exception of the library into a rejection', async () => {
     const { files } = await writeFile();
 

@@ -151,6 +151,25 @@ describe('the process ends halfway through unhiding a long video', () => {
   });
 });
 
+describe('the process ends while unhiding to a directory', () => {
+  it('leaves no partial export when access to the directory ends with the process', async () => {
+    const app = await startWithItems([DOCUMENT]);
+    const { externalFiles, privateFiles } = app.device;
+    privateFiles.beforeOperation = async (operation) =>
+      operation === 'sync' && new Promise(() => {});
+    void unhideAll(app, 'directory');
+    await flushPromises();
+    const resolveBookmark = jest.spyOn(externalFiles, 'resolveBookmark');
+    const listDirectory = externalFiles.listDirectory.bind(externalFiles);
+    externalFiles.listDirectory = (uri) =>
+      resolveBookmark.mock.calls.length > 0
+        ? listDirectory(uri)
+        : Promise.reject(new Error('EPERM'));
+
+    expect(hashDrive(await restartVaultApp(app))).toEqual({});
+  });
+});
+
 describe('deleting', () => {
   it('removes every file of the item', async () => {
     const app = await startWithItems([PHOTO]);
