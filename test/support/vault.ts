@@ -45,6 +45,7 @@ export async function startVaultApp(
 ) {
   const app = await launchApp(device);
   app.store.dispatch(unlockApp(masterKey));
+  await app.store.dispatch(loadRecoveryCode());
   await flushPromises();
   app.store.dispatch(settingsChanged({ isRecoveryCodeConfirmed: true }));
   return { ...app, masterKey };

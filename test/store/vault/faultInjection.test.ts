@@ -12,6 +12,7 @@ import { createTestDevice, flushPromises } from '../../support/startApp';
 import {
   connectDrive,
   createBackup,
+  getReport,
   hashBytes,
   hashDrive,
   hashFiles,
@@ -194,6 +195,14 @@ async function inspectNextStart({ app, code }, device) {
 }
 
 describe.each(SCENARIOS)('$scenario', ({ file, prepare }) => {
+  it('completes without a fault', async () => {
+    const { app, transfer } = await prepare(file);
+
+    await app.store.dispatch(transfer);
+
+    expect(getReport(app).completedCount).toBe(1);
+  });
+
   it.each(Object.entries(FAULTS))(
     'leaves only complete copies after %s at any file operation',
     async (_fault, interruptEachOperation) => {
