@@ -6,6 +6,13 @@ export interface AesGcmParameters {
   additionalData?: Uint8Array;
 }
 
+/** The parts are separate, because joining them would copy the whole ciphertext. */
+export interface AesGcmOutput {
+  ciphertext: Uint8Array;
+  /** 16 bytes. */
+  tag: Uint8Array;
+}
+
 export interface ScryptParameters {
   salt: Uint8Array;
   /** N in RFC 7914. */
@@ -29,8 +36,7 @@ export const SCRYPT_MAX_MEMORY_BYTES = 64 * 1024 * 1024;
 export interface Cryptography {
   getRandomBytes(byteCount: number): Uint8Array;
   createUuid(): string;
-  /** Resolves to the ciphertext followed by the 16-byte tag. */
-  encryptAesGcm(plaintext: Uint8Array, parameters: AesGcmParameters): Promise<Uint8Array>;
+  encryptAesGcm(plaintext: Uint8Array, parameters: AesGcmParameters): Promise<AesGcmOutput>;
   /** Resolves to null when `ciphertext`, which ends with the tag, fails authentication. */
   decryptAesGcm(ciphertext: Uint8Array, parameters: AesGcmParameters): Promise<Uint8Array | null>;
   deriveScryptKey(password: Uint8Array, parameters: ScryptParameters): Promise<Uint8Array>;

@@ -21,7 +21,13 @@ export function createWebCryptography(): Cryptography {
   return {
     getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
     createUuid: () => crypto.randomUUID(),
-    encryptAesGcm: (plaintext, parameters) => runAesGcm('encrypt', plaintext, parameters),
+    encryptAesGcm: async (plaintext, parameters) => {
+      const output = await runAesGcm('encrypt', plaintext, parameters);
+      return {
+        ciphertext: output.subarray(0, plaintext.length),
+        tag: output.subarray(plaintext.length),
+      };
+    },
     decryptAesGcm: (ciphertext, parameters) =>
       runAesGcm('decrypt', ciphertext, parameters).catch(() => null),
     deriveScryptKey: (password, { salt, cost, blockSize, parallelization, outputLength }) =>

@@ -22,9 +22,9 @@ export function createNodeCryptography(): Cryptography {
     createUuid: () => randomUUID(),
     encryptAesGcm: async (plaintext, { key, nonce, additionalData = new Uint8Array() }) => {
       const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(additionalData);
-      return toUint8Array(
-        Buffer.concat([cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]),
-      );
+      const ciphertext = cipher.update(plaintext);
+      cipher.final();
+      return { ciphertext: toUint8Array(ciphertext), tag: toUint8Array(cipher.getAuthTag()) };
     },
     decryptAesGcm: async (ciphertext, { key, nonce, additionalData = new Uint8Array() }) => {
       const decipher = createDecipheriv('aes-256-gcm', key, nonce, {

@@ -50,7 +50,8 @@ export function createCryptography(
         nonce: { bytes: nonce },
         additionalData,
       });
-      return sealedData.ciphertext({ includeTag: true });
+      const [ciphertext, tag] = await Promise.all([sealedData.ciphertext(), sealedData.tag()]);
+      return { ciphertext, tag };
     },
 
     decryptAesGcm: async (ciphertext, { key, nonce, additionalData }) => {

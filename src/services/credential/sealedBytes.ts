@@ -18,8 +18,11 @@ export async function sealBytes(
   plaintext: Uint8Array,
 ): Promise<SealedBytes> {
   const nonce = cryptography.getRandomBytes(NONCE_SIZE_BYTES);
-  const ciphertext = await cryptography.encryptAesGcm(plaintext, { key, nonce });
-  return { nonce: base64.encode(nonce), ciphertext: base64.encode(ciphertext) };
+  const { ciphertext, tag } = await cryptography.encryptAesGcm(plaintext, { key, nonce });
+  return {
+    nonce: base64.encode(nonce),
+    ciphertext: base64.encode(Uint8Array.from([...ciphertext, ...tag])),
+  };
 }
 
 /** Resolves to null when `key` is wrong or `sealed` was changed. */

@@ -10,8 +10,15 @@ export interface Segment extends SegmentPosition {
   bytes: Uint8Array;
 }
 
-/** Resolves to the segment's output; to null when it fails authentication. */
-export type SegmentTransform = (segment: Segment) => Promise<Uint8Array | null>;
+export interface SegmentOutput {
+  /** As long as the segment's plaintext, in either direction. */
+  bytes: Uint8Array;
+  /** Follows `bytes` when they are ciphertext. */
+  tag?: Uint8Array;
+}
+
+/** Resolves to null when the segment fails authentication. */
+export type SegmentTransform = (segment: Segment) => Promise<SegmentOutput | null>;
 
 export interface StreamOptions {
   /** The limit on plaintext, counted while streaming: a source can misreport its size. */
@@ -29,8 +36,8 @@ export type StreamResult =
   | { status: 'tooLarge' }
   | { status: 'damaged' };
 
-/** Lets the cipher work on later segments during reads and writes. It bounds the memory in use. */
-const MAX_PENDING_SEGMENT_COUNT = 4;
+/** Lets the cipher work on the next segment during a read or write. It bounds the memory in use. */
+const MAX_PENDING_SEGMENT_COUNT = 2;
 
 /** Returns a function that reads the next segment. It reads one ahead to recognize the last one. */
 export function createSegmentReader(
@@ -47,6 +54,13 @@ export function createSegmentReader(
   };
 }
 
+export async function writeSegment(sink: ByteSink, { bytes, tag }: SegmentOutput): Promise<void> {
+  await sink.writeBytes(bytes);
+  if (tag) {
+    await sink.writeBytes(tag);
+  }
+}
+
 /** Writes the output of each segment to `sink`, in order, and stops at the first failure. */
 export async function pipeSegments(
   readSegment: () => Promise<Segment>,
@@ -54,37 +68,36 @@ export async function pipeSegments(
   sink: ByteSink,
   { maxSizeBytes = Infinity, onProgress, signal }: StreamOptions,
 ): Promise<StreamResult> {
-  const pendingSegments: { inputLength: number; output: Promise<Uint8Array | null> }[] = [];
+  const pendingOutputs: Promise<SegmentOutput | null>[] = [];
   let hasReadLastSegment = false;
   let sizeBytes = 0;
 
   while (true) {
-    while (!hasReadLastSegment && pendingSegments.length < MAX_PENDING_SEGMENT_COUNT) {
+    while (!hasReadLastSegment && pendingOutputs.length < MAX_PENDING_SEGMENT_COUNT) {
       const segment = await readSegment();
       const output = transformSegment(segment);
       // A rejection is reported by the `await` below, unless an earlier segment ends the stream.
       output.catch(() => undefined);
-      pendingSegments.push({ inputLength: segment.bytes.length, output });
+      pendingOutputs.push(output);
       hasReadLastSegment = segment.isLast;
     }
 
-    const oldestSegment = pendingSegments.shift();
-    if (!oldestSegment) {
+    const oldestOutput = pendingOutputs.shift();
+    if (oldestOutput === undefined) {
       return { status: 'success', sizeBytes };
     }
-    const output = await oldestSegment.output;
+    const output = await oldestOutput;
     if (signal?.aborted) {
       return { status: 'cancelled' };
     }
     if (output === null) {
       return { status: 'damaged' };
     }
-    // In either direction, the plaintext is the side without the tag.
-    sizeBytes += Math.min(oldestSegment.inputLength, output.length);
+    sizeBytes += output.bytes.length;
     if (sizeBytes > maxSizeBytes) {
       return { status: 'tooLarge' };
     }
-    await sink.writeBytes(output);
+    await writeSegment(sink, output);
     onProgress?.(sizeBytes);
   }
 }

@@ -17,11 +17,13 @@ import {
   createSegmentReader,
   pipeSegments,
   type Segment,
+  type SegmentOutput,
   type SegmentTransform,
   type StreamOptions,
   type StreamResult,
+  writeSegment,
 } from './segmentPipeline';
-import type { Cryptography } from '../../ports/cryptography';
+import type { AesGcmParameters, Cryptography } from '../../ports/cryptography';
 
 /** A file decrypts only with the `key`, `role` and `itemId` that it was encrypted with. */
 export interface CipherParameters {
@@ -39,7 +41,7 @@ export type EncryptionResult = Exclude<StreamResult, { status: 'damaged' }>;
 export type DecryptionResult = StreamResult | { status: 'newerFormat' };
 
 interface SegmentCipher {
-  encryptSegment: (segment: Segment) => Promise<Uint8Array>;
+  encryptSegment: (segment: Segment) => Promise<SegmentOutput>;
   decryptSegment: SegmentTransform;
 }
 
@@ -57,17 +59,19 @@ async function createSegmentCipher(
     info: preamble,
     outputLength: KEY_LENGTH,
   });
+  const getParameters = (segment: Segment): AesGcmParameters => ({
+    key: segmentKey,
+    nonce: encodeNonce(noncePrefix, segment),
+  });
   return {
-    encryptSegment: (segment) =>
-      cryptography.encryptAesGcm(segment.bytes, {
-        key: segmentKey,
-        nonce: encodeNonce(noncePrefix, segment),
-      }),
-    decryptSegment: (segment) =>
-      cryptography.decryptAesGcm(segment.bytes, {
-        key: segmentKey,
-        nonce: encodeNonce(noncePrefix, segment),
-      }),
+    encryptSegment: async (segment) => {
+      const output = await cryptography.encryptAesGcm(segment.bytes, getParameters(segment));
+      return { bytes: output.ciphertext, tag: output.tag };
+    },
+    decryptSegment: async (segment) => {
+      const bytes = await cryptography.decryptAesGcm(segment.bytes, getParameters(segment));
+      return bytes && { bytes };
+    },
   };
 }
 
@@ -165,7 +169,8 @@ export async function reencryptStream(
 
   async function writeHeldSegment(isLast: boolean): Promise<void> {
     if (heldBytes !== null) {
-      await sink.writeBytes(await encryptSegment({ bytes: heldBytes, index: nextIndex++, isLast }));
+      const output = await encryptSegment({ bytes: heldBytes, index: nextIndex++, isLast });
+      await writeSegment(sink, output);
     }
   }
 

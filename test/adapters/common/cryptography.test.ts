@@ -18,12 +18,12 @@ function createAdapter(overrides = {}) {
     AESEncryptionKey: { import: async (key) => ({ key }) },
     AESSealedData: { fromParts: (nonce, ciphertext) => ({ nonce, ciphertext }) },
     aesEncryptAsync: async (plaintext, { key }, { nonce, additionalData }) => {
-      const bytes = await reference.encryptAesGcm(plaintext, {
+      const { ciphertext, tag } = await reference.encryptAesGcm(plaintext, {
         key,
         nonce: nonce.bytes,
         additionalData,
       });
-      return { ciphertext: async (options) => (options?.includeTag ? bytes : bytes.slice(0, -16)) };
+      return { ciphertext: async () => ciphertext, tag: async () => tag };
     },
     aesDecryptAsync: async ({ nonce, ciphertext }, { key }, { additionalData }) =>
       (await reference.decryptAesGcm(ciphertext, { key, nonce, additionalData })) ??
@@ -37,16 +37,17 @@ describe.each([
   ['an empty plaintext', new Uint8Array()],
   ['a view with a byteOffset', Uint8Array.of(9, 9, 1, 2, 3, 9).subarray(2, 5)],
 ])('%s', (_, plaintext) => {
-  it('encrypts to the ciphertext followed by the tag', async () => {
+  it('encrypts as node:crypto does', async () => {
     const expected = await reference.encryptAesGcm(plaintext, AES_PARAMETERS);
 
     expect(await createAdapter().encryptAesGcm(plaintext, AES_PARAMETERS)).toEqual(expected);
   });
 
   it('decrypts', async () => {
-    const ciphertext = await reference.encryptAesGcm(plaintext, AES_PARAMETERS);
+    const { ciphertext, tag } = await reference.encryptAesGcm(plaintext, AES_PARAMETERS);
+    const input = Uint8Array.of(...ciphertext, ...tag);
 
-    expect(await createAdapter().decryptAesGcm(ciphertext, AES_PARAMETERS)).toEqual(plaintext);
+    expect(await createAdapter().decryptAesGcm(input, AES_PARAMETERS)).toEqual(plaintext);
   });
 });
 
