@@ -1,4 +1,4 @@
-import type { Subscribe } from './subscription';
+import type { Unsubscribe } from './subscription';
 
 export interface BatteryReading {
   /** A whole number from 0 to 100. */
@@ -14,6 +14,9 @@ export interface BatteryReading {
 export interface BatterySource {
   /** Rejects when the phone reports no level. */
   readBattery(): Promise<BatteryReading>;
-  /** Fires about every 15 minutes. Android starts the process for it; iOS does not. */
-  onSampleDue: Subscribe<void>;
+  /**
+   * Fires about every 15 minutes. Android starts the process for it, and keeps the CPU running until
+   * `handler` settles; iOS does neither.
+   */
+  onSampleDue(handler: () => Promise<void>): Unsubscribe;
 }

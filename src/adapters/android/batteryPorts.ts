@@ -1,5 +1,4 @@
 import { createAndroidBatterySource } from './batterySource';
-import { getSharedEventQueue } from './sharedEventQueue';
 import { getBatteryBinding } from '../../../modules/lapwing/src/battery';
 import type { BatteryPorts } from '../../ports/batteryPorts';
 import type { CorePorts } from '../../ports/corePorts';
@@ -7,7 +6,7 @@ import type { CorePorts } from '../../ports/corePorts';
 export function createAndroidBatteryPorts(_core: CorePorts): BatteryPorts {
   const binding = getBatteryBinding();
   return {
-    batterySource: createAndroidBatterySource(binding, getSharedEventQueue()),
+    batterySource: createAndroidBatterySource(binding),
     batterySettings: { openUsageSummary: () => binding.openUsageSummary() },
   };
 }

@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
-import type { NativeEventQueue } from './eventQueue';
 import type { BatteryBinding } from '../../../modules/lapwing/src/battery';
 import type { BatterySource } from '../../ports/batterySource';
-import { runLoggingFailure } from '../common/logFailure';
+import { logFailure, runLoggingFailure } from '../common/logFailure';
 
 const nativeReadingSchema = z.object({
   level: z.number().nonnegative(),
@@ -16,10 +15,7 @@ const nativeReadingSchema = z.object({
   chargeCounter: z.number(),
 });
 
-export function createAndroidBatterySource(
-  binding: BatteryBinding,
-  eventQueue: NativeEventQueue,
-): BatterySource {
+export function createAndroidBatterySource(binding: BatteryBinding): BatterySource {
   return {
     readBattery: async () => {
       const reading = nativeReadingSchema.parse(await binding.readBattery());
@@ -31,8 +27,18 @@ export function createAndroidBatterySource(
       };
     },
     onSampleDue: (handler) => {
+      function takeSample(): void {
+        handler()
+          .finally(() => binding.finishSample())
+          .catch((error: unknown) => logFailure('takeSample', error));
+      }
+
+      const subscription = binding.addListener('onSampleDue', takeSample);
       runLoggingFailure('startSampling', () => binding.startSampling());
-      return eventQueue.subscribeToQueuedEvent('batterySampleDue', z.unknown(), () => handler());
+      if (binding.isSampleDue() === true) {
+        takeSample();
+      }
+      return () => subscription.remove();
     },
   };
 }

@@ -22,6 +22,7 @@ export function createIosBatterySource(
       temperatureCelsius: null,
       chargeCounter: null,
     }),
-    onSampleDue: (handler) => scheduleRepeatingTask(scheduler, SAMPLE_INTERVAL_MS, handler),
+    onSampleDue: (handler) =>
+      scheduleRepeatingTask(scheduler, SAMPLE_INTERVAL_MS, () => void handler()),
   };
 }

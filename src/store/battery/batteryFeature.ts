@@ -17,7 +17,7 @@ function startSampling({ dispatch, ports }: ListenerContext): Unsubscribe {
   }
 
   const subscriptions = [
-    ports.batterySource.onSampleDue(requestSample),
+    ports.batterySource.onSampleDue(() => dispatch(sampleBattery()).catch(logError)),
     ports.sensorSource.onPlugChange(requestSample),
     ports.appLifecycle.onForegroundChange(requestSample),
     ports.screenMonitor?.onScreenEvent(() =>

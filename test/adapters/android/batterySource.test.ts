@@ -1,4 +1,6 @@
-import { createTestEventQueue } from './fakeBindings';
+import { setImmediate } from 'node:timers/promises';
+
+import { createFakeBinding, silenceLoggedFailures } from './fakeBindings';
 import { createAndroidBatterySource } from '../../../src/adapters/android/batterySource';
 
 const NATIVE_READING = {
@@ -10,14 +12,24 @@ const NATIVE_READING = {
 };
 
 function createSource(fields = {}) {
-  const binding = {
+  const binding = createFakeBinding({
     readBattery: async () => ({ ...NATIVE_READING, ...fields }),
     startSampling: jest.fn(),
-  };
-  const { eventQueue, enqueueEvent } = createTestEventQueue();
-  eventQueue.startDelivery();
-  return { binding, enqueueEvent, source: createAndroidBatterySource(binding, eventQueue) };
+    isSampleDue: () => false,
+    finishSample: jest.fn(),
+  });
+  return { binding, source: createAndroidBatterySource(binding) };
 }
+
+async function fireAlarm(handler) {
+  const { binding, source } = createSource();
+  source.onSampleDue(handler);
+  binding.sendEvent('onSampleDue');
+  await setImmediate();
+  return binding;
+}
+
+silenceLoggedFailures();
 
 it.each([
   [{ level: 128, scale: 255 }, { levelPercent: 50 }],
@@ -47,12 +59,35 @@ it('sets the native alarm on subscription', () => {
   expect(binding.startSampling).toHaveBeenCalledTimes(1);
 });
 
-it('delivers a queued alarm', () => {
-  const { enqueueEvent, source } = createSource();
-  const handler = jest.fn();
-  source.onSampleDue(handler);
+it('calls the handler once per alarm', async () => {
+  const handler = jest.fn(async () => {});
 
-  enqueueEvent('batterySampleDue', {});
+  await fireAlarm(handler);
 
   expect(handler).toHaveBeenCalledTimes(1);
+});
+
+it('delivers the alarm that started the process', () => {
+  const { binding, source } = createSource();
+  const handler = jest.fn(async () => {});
+  binding.isSampleDue = () => true;
+
+  source.onSampleDue(handler);
+
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the wake lock while the handler is pending', async () => {
+  const binding = await fireAlarm(() => new Promise(() => {}));
+
+  expect(binding.finishSample).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['resolves', () => Promise.resolve()],
+  ['rejects', () => Promise.reject(new Error('Simulated failure'))],
+])('releases the wake lock when the handler %s', async (_outcome, handler) => {
+  const binding = await fireAlarm(handler);
+
+  expect(binding.finishSample).toHaveBeenCalledTimes(1);
 });
