@@ -3,7 +3,7 @@ import path from 'node:path';
 import fc from 'fast-check';
 import { z } from 'zod';
 
-import { DAY_MS, MINUTE_MS } from '../../src/constants/time';
+import { DAY_MS, HOUR_MS } from '../../src/constants/time';
 import { getBaselineRate } from '../../src/services/battery/abnormalDrain';
 import { processObservation } from '../../src/services/battery/batteryAlerts';
 import {
@@ -13,6 +13,7 @@ import {
 } from '../../src/services/battery/batteryHistory';
 import { CHART_RANGES, createDrainChart } from '../../src/services/battery/drainChart';
 import {
+  createInterruptedRest,
   replayObservations,
   SIGNAL_START_MS,
   simulateUsage,
@@ -23,7 +24,34 @@ import { printFigure, printRate } from '../measurement/printFigure';
 import { readTable } from '../measurement/readTable';
 
 const SIMULATED_PHONE_COUNT = 100;
-const SIMULATED_INTERVALS_IN_MINUTES = [15, 60];
+const NIGHT_HOURS = 8;
+const ABNORMAL_NIGHT_FACTORS = [3, 5];
+
+/** The screen is off at every sample: all daytime use happens between two samples. */
+const DAY_PHASES: UsagePhase[] = [
+  { hours: 2, percentPerHour: -50, sampleIntervalMs: HOUR_MS },
+  { hours: 12, percentPerHour: 8, sampleIntervalMs: HOUR_MS, screenActivity: 'changed' },
+  { hours: 2, percentPerHour: -50, sampleIntervalMs: HOUR_MS },
+];
+
+type NightPattern = (percentPerHour: number) => UsagePhase[];
+
+/** `intervalsInMinutes` add up to `NIGHT_HOURS`. */
+function createDelayedPattern(intervalsInMinutes: number[]): NightPattern {
+  return (percentPerHour) =>
+    intervalsInMinutes.map((minutes) => ({
+      hours: minutes / 60,
+      percentPerHour,
+      sampleIntervalMs: Infinity,
+    }));
+}
+
+const NIGHT_PATTERNS: Record<string, NightPattern> = {
+  'Every 15 min': (percentPerHour) => [{ hours: NIGHT_HOURS, percentPerHour }],
+  'Every 15 to 75 min': createDelayedPattern([15, 26, 18, 45, 22, 75, 30, 60, 17, 70, 26, 52, 24]),
+  'Every 60 min': createDelayedPattern(Array<number>(NIGHT_HOURS).fill(60)),
+  'Screen lit hourly': (percentPerHour) => createInterruptedRest(NIGHT_HOURS, percentPerHour),
+};
 
 const flagSchema = z.stringbool();
 const rowSchema = z.object({
@@ -101,27 +129,28 @@ function createPhones(): SimulatedPhone[] {
   return fc.sample(phone, { seed: 1, numRuns: SIMULATED_PHONE_COUNT });
 }
 
-/** The screen is off at every sample: all daytime use happens between two samples. */
-function countAlerts({ idleRate, nightFactors }: SimulatedPhone, sampleIntervalMs: number): number {
-  const phases = nightFactors.flatMap((factor): UsagePhase[] => [
-    { hours: 8, percentPerHour: idleRate * factor },
-    { hours: 2, percentPerHour: -50 },
-    { hours: 12, percentPerHour: 8, screenActivity: 'changed' },
-    { hours: 2, percentPerHour: -50 },
+function countAlerts(
+  { idleRate, nightFactors }: SimulatedPhone,
+  createNight: NightPattern,
+): number {
+  const phases = nightFactors.flatMap((factor) => [
+    ...createNight(idleRate * factor),
+    ...DAY_PHASES,
   ]);
-  return simulateUsage(phases.map((phase) => ({ ...phase, sampleIntervalMs }))).alerts.length;
+  return simulateUsage(phases).alerts.length;
 }
 
-function evaluateSimulatedPhones(intervalInMinutes: number): void {
+function evaluateSimulatedPhones(label: string, createNight: NightPattern): void {
   const phones = createPhones();
-  const intervalMs = intervalInMinutes * MINUTE_MS;
-  const falseAlertCount = phones.filter((phone) => countAlerts(phone, intervalMs) > 0).length;
-  const detectedCount = phones
-    .map((phone) => ({ ...phone, nightFactors: [...phone.nightFactors, 3] }))
-    .filter((phone) => countAlerts(phone, intervalMs) === 1).length;
-  const label = `Every ${intervalInMinutes} min`;
+  const quietPhones = phones.filter((phone) => countAlerts(phone, createNight) === 0);
+  const falseAlertCount = phones.length - quietPhones.length;
   printRate(`${label}: normal week, any alert`, falseAlertCount, phones.length, { atMost: 0 });
-  printRate(`${label}: 3x night, exactly one`, detectedCount, phones.length);
+  for (const factor of ABNORMAL_NIGHT_FACTORS) {
+    const detectedCount = quietPhones
+      .map((phone) => ({ ...phone, nightFactors: [...phone.nightFactors, factor] }))
+      .filter((phone) => countAlerts(phone, createNight) === 1).length;
+    printRate(`${label}: ${factor}x night, exactly one`, detectedCount, phones.length);
+  }
 }
 
 export default function evaluateBatteryAlerts(dataDirectory: string): void {
@@ -130,5 +159,7 @@ export default function evaluateBatteryAlerts(dataDirectory: string): void {
   for (const { file } of logs) {
     evaluateLog(file, convertRows(readTable(path.join(logDirectory, file), rowSchema)));
   }
-  SIMULATED_INTERVALS_IN_MINUTES.forEach(evaluateSimulatedPhones);
+  for (const [label, createNight] of Object.entries(NIGHT_PATTERNS)) {
+    evaluateSimulatedPhones(label, createNight);
+  }
 }

@@ -86,6 +86,14 @@ export function simulateUsage(phases: readonly UsagePhase[], startMs?: number): 
   return replayObservations(createObservations(phases, startMs));
 }
 
+/** Returns `hours` at rest, in each of which the screen lights up once, as for a notification. */
+export function createInterruptedRest(hours: number, percentPerHour: number): UsagePhase[] {
+  return Array.from({ length: hours }, (): UsagePhase[] => [
+    { hours: 0.75, percentPerHour },
+    { hours: 0.25, percentPerHour, screenActivity: 'changed' },
+  ]).flat();
+}
+
 /** Returns `dayCount` days from midnight: a night at `idleRate`, a day of use, then a full charge. */
 export function createDays(dayCount: number, idleRate: number): UsagePhase[] {
   return Array.from({ length: dayCount }, () => [

@@ -12,6 +12,9 @@ const MIN_BASELINE_PERCENT_PER_HOUR = 1;
 const ABNORMAL_RATE_FACTOR = 2;
 const MIN_EPISODE_SEPARATION_MS = 12 * HOUR_MS;
 
+/** A notification or a glance at the phone must not end a period. */
+const MAX_INTERRUPTION_MS = HOUR_MS;
+
 /** How far back `findAbnormalPeriod` searches. */
 export const SEARCH_HORIZON_MS = DAY_MS;
 
@@ -23,18 +26,23 @@ export const drainPeriodSchema = z.object({
 
 export type DrainPeriod = z.infer<typeof drainPeriodSchema>;
 
-/** Splits each uninterrupted screen-off run into consecutive windows of `MIN_WINDOW_MS` or more. */
-export function listScreenOffWindows(samples: readonly BatterySample[]): DrainPeriod[] {
+function listScreenOffIntervals(samples: readonly BatterySample[]): DrainInterval[] {
+  return listIntervals(samples).filter(({ state }) => state === 'screenOff');
+}
+
+/** Splits the screen-off time into windows of `MIN_WINDOW_MS` or more, and skips all other time. */
+function listScreenOffWindows(samples: readonly BatterySample[]): DrainPeriod[] {
   const windows: DrainPeriod[] = [];
+  let startMs = 0;
   let durationMs = 0;
   let levelDrop = 0;
-  for (const interval of listIntervals(samples)) {
-    const isScreenOff = interval.state === 'screenOff';
-    durationMs = isScreenOff ? durationMs + interval.endMs - interval.startMs : 0;
-    levelDrop = isScreenOff ? levelDrop + interval.levelDrop : 0;
+  for (const interval of listScreenOffIntervals(samples)) {
+    startMs = durationMs === 0 ? interval.startMs : startMs;
+    durationMs += interval.endMs - interval.startMs;
+    levelDrop += interval.levelDrop;
     if (durationMs >= MIN_WINDOW_MS) {
       const percentPerHour = getPercentPerHour(levelDrop, durationMs);
-      windows.push({ startMs: interval.endMs - durationMs, endMs: interval.endMs, percentPerHour });
+      windows.push({ startMs, endMs: interval.endMs, percentPerHour });
       durationMs = 0;
       levelDrop = 0;
     }
@@ -52,20 +60,25 @@ function getThresholdRate(baselineRate: number): number {
   return ABNORMAL_RATE_FACTOR * Math.max(baselineRate, MIN_BASELINE_PERCENT_PER_HOUR);
 }
 
-/** Returns the screen-off run that ends at the last sample, up to `SEARCH_HORIZON_MS` of it. */
+/** Returns the screen-off intervals since the last long interruption, up to `SEARCH_HORIZON_MS`. */
 function getCurrentRun(samples: readonly BatterySample[]): DrainInterval[] {
-  const intervals = listIntervals(samples);
-  const minStartMs = (samples.at(-1)?.timeMs ?? 0) - SEARCH_HORIZON_MS;
-  const boundaryIndex = intervals
-    .map(({ state, startMs }) => state === 'screenOff' && startMs >= minStartMs)
-    .lastIndexOf(false);
-  return intervals.slice(boundaryIndex + 1);
+  const lastTimeMs = samples.at(-1)?.timeMs ?? 0;
+  const run: DrainInterval[] = [];
+  for (const interval of listScreenOffIntervals(samples).reverse()) {
+    const interruptionMs = (run[0]?.startMs ?? lastTimeMs) - interval.endMs;
+    if (interruptionMs > MAX_INTERRUPTION_MS || lastTimeMs - interval.startMs > SEARCH_HORIZON_MS) {
+      break;
+    }
+    run.unshift(interval);
+  }
+  return run;
 }
 
 /**
  * Returns the period of the current screen-off run that exceeds the threshold by the most points;
- * null when none does. A period's largest step does not count towards the threshold, because one
- * step can be rounding or a recalibration of the fuel gauge.
+ * null when none does. A period's largest step does not count towards the threshold, because it can
+ * be rounding or a recalibration of the fuel gauge. Nor does one point per interruption, which is
+ * the most that rounding adds there.
  */
 export function findAbnormalPeriod(
   samples: readonly BatterySample[],
@@ -76,14 +89,20 @@ export function findAbnormalPeriod(
   let period: DrainPeriod | null = null;
   let maxExcessDrop = 0;
   for (const [startIndex, { startMs }] of run.entries()) {
+    let endMs = startMs;
+    let durationMs = 0;
     let totalDrop = 0;
     let largestStep = 0;
-    for (const { endMs, levelDrop } of run.slice(startIndex)) {
-      totalDrop += levelDrop;
-      largestStep = Math.max(largestStep, levelDrop);
-      const durationMs = endMs - startMs;
-      const excessDrop = totalDrop - largestStep - (thresholdRate * durationMs) / HOUR_MS;
-      const isShorter: boolean = period !== null && durationMs < period.endMs - period.startMs;
+    let interruptionCount = 0;
+    for (const interval of run.slice(startIndex)) {
+      interruptionCount += interval.startMs > endMs ? 1 : 0;
+      endMs = interval.endMs;
+      durationMs += endMs - interval.startMs;
+      totalDrop += interval.levelDrop;
+      largestStep = Math.max(largestStep, interval.levelDrop);
+      const countedDrop = totalDrop - largestStep - interruptionCount;
+      const excessDrop = countedDrop - (thresholdRate * durationMs) / HOUR_MS;
+      const isShorter: boolean = period !== null && endMs - startMs < period.endMs - period.startMs;
       const isBest: boolean = excessDrop === maxExcessDrop ? isShorter : excessDrop > maxExcessDrop;
       if (durationMs >= MIN_WINDOW_MS && isBest) {
         maxExcessDrop = excessDrop;

@@ -1,5 +1,10 @@
 import { DAY_MS, HOUR_MS } from '../../../src/constants/time';
-import { createDays, SIGNAL_START_MS, simulateUsage } from '../../fakes/batterySignals';
+import {
+  createDays,
+  createInterruptedRest,
+  SIGNAL_START_MS,
+  simulateUsage,
+} from '../../fakes/batterySignals';
 
 function listAlertsAfterBaseline(phases) {
   return simulateUsage([...createDays(4, 1), ...phases]).alerts;
@@ -32,6 +37,23 @@ describe('the drain alert', () => {
     const phases = [{ hours: 8, percentPerHour: 3, sampleIntervalMs: HOUR_MS }];
 
     expect(listAlertsAfterBaseline(phases)).toHaveLength(1);
+  });
+
+  it('is raised on a phone whose screen lights up every hour', () => {
+    const phases = [...createInterruptedRest(24, 1), ...createInterruptedRest(8, 5)];
+
+    expect(simulateUsage(phases).alerts).toMatchObject([{ kind: 'batteryDrain' }]);
+  });
+
+  it('is not raised by rounding that favours the screen-off intervals', () => {
+    // 1.6 %/h at rest, but each rest crosses a whole percent and so reads as 4 %/h.
+    const cycle = [
+      { hours: 0.25, percentPerHour: 1.6 },
+      { hours: 0.25, percentPerHour: 2.4, screenActivity: 'changed' },
+    ];
+    const phases = [{ hours: 0.25, percentPerHour: 1.2 }, ...Array(24).fill(cycle).flat()];
+
+    expect(listAlertsAfterBaseline(phases)).toEqual([]);
   });
 
   it.each([
