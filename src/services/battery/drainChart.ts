@@ -1,12 +1,11 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfHour } from 'date-fns/startOfHour';
 
 import type { BatteryHistory } from './batteryHistory';
 import { getOverlapMs, type TimeRange } from './drainIntervals';
 import { summarizeDrain, type DrainSummary } from './drainSummary';
-import { MINUTE_MS } from '../../constants/time';
+import { HOUR_MS, MINUTE_MS } from '../../constants/time';
 
 export const CHART_RANGES = ['day', 'week'] as const;
 
@@ -27,8 +26,14 @@ export interface DrainChart {
 
 const MIN_ABNORMAL_OVERLAP_MS = 30 * MINUTE_MS;
 
+/** During the hour that repeats when the clocks go back, `startOfHour` returns its first pass. */
+function getHourStartMs(timeMs: number): number {
+  const localTimeMs = timeMs - new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
+  return timeMs - (localTimeMs % HOUR_MS);
+}
+
 const BUCKET_LAYOUTS = {
-  day: { bucketCount: 24, getUnitStart: startOfHour, addUnits: addHours },
+  day: { bucketCount: 24, getUnitStart: getHourStartMs, addUnits: addHours },
   week: { bucketCount: 7, getUnitStart: startOfDay, addUnits: addDays },
 };
 
