@@ -26,7 +26,8 @@ export const settings = {
     heading: 'Take your data with you',
     message: 'The file is not encrypted, so send it only where you trust.',
     includedTitle: 'In the file',
-    included: 'Settings, rules, trusted contacts, events and results',
+    included:
+      'Settings, rules, trusted contacts, events, results, battery history and course progress',
     excludedTitle: 'Never in the file',
     excluded: 'Your PIN, keys, passphrase, messages, vault and photos',
     share: 'Share the file',

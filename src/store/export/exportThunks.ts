@@ -3,9 +3,13 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { selectAlarmConfigs } from '../alarms/alarmConfigsSlice';
 import { selectLockedApps } from '../appLock/appLockSlice';
 import { selectUninstallGuard } from '../appLock/uninstallGuardSlice';
+import { selectBatteryEvents, selectBatteryHealth } from '../battery/batterySelectors';
+import { selectBatteryHistory, selectRatedCapacityMah } from '../battery/batterySlice';
+import { selectCourseProgress } from '../courses/coursesSlice';
 import { selectEvents } from '../events/eventsSlice';
 import { selectHardwareData } from '../hardware/hardwareSlice';
 import { selectLinkSettings, selectLinkBlocks } from '../links/linksSlice';
+import { selectHasSliceStatus } from '../persistence/persistenceSlice';
 import { selectScanRecord } from '../scan/scanSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { shareBytes } from '../sharing/sharingThunks';
@@ -19,6 +23,7 @@ const EXPORT_VERSION = 1;
 function selectExportedData(state: RootState): object {
   const { lastScanAtMs, apps, rootFindings, wifi } = selectScanRecord(state);
   return {
+    isComplete: !selectHasSliceStatus(state, 'unreadable'),
     settings: selectSettings(state),
     alarms: selectAlarmConfigs(state),
     trustedContacts: selectTrustedContacts(state),
@@ -44,6 +49,16 @@ function selectExportedData(state: RootState): object {
     },
     scan: { lastScanAtMs, apps, rootFindings, wifi },
     cameraAndMicrophoneUses: selectHardwareData(state).uses,
+    battery: {
+      ratedCapacityMah: selectRatedCapacityMah(state),
+      health: selectBatteryHealth(state),
+      samples: selectBatteryHistory(state).samples,
+      alerts: selectBatteryEvents(state).map(({ createdAtMs, detail }) => ({
+        createdAtMs,
+        ...detail,
+      })),
+    },
+    courseProgress: selectCourseProgress(state),
     events: selectEvents(state),
   };
 }

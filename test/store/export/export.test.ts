@@ -1,4 +1,5 @@
 import { savePatternLock } from '../../../src/store/appLock/lockThunks';
+import { finishQuiz } from '../../../src/store/courses/courseThunks';
 import { exportData } from '../../../src/store/export/exportThunks';
 import { enableBiometrics } from '../../../src/store/session/biometricThunks';
 import {
@@ -8,6 +9,7 @@ import {
 import { loadRecoveryCode } from '../../../src/store/session/recoveryThunks';
 import { enableChannel } from '../../../src/store/spam/channelThunks';
 import { BROWSER, createOtherApp, TEST_PATTERN } from '../../support/appLock';
+import { createTestDevice, startApp } from '../../support/startApp';
 import { receiveSms, startSmsApp, TRUSTED_NUMBER } from '../../support/startSmsApp';
 import { DOCUMENT, importDocuments, MARKER } from '../../support/vault';
 import { receiveText, SCAM } from '../spam/spamApp';
@@ -47,6 +49,11 @@ async function plantSecrets() {
   };
 }
 
+async function readExport({ device, store }) {
+  await store.dispatch(exportData());
+  return JSON.parse(Buffer.from(device.fileSharing.sharedFiles[0].bytes).toString());
+}
+
 let secrets;
 let outputs;
 
@@ -80,5 +87,40 @@ describe('the export', () => {
     expect(JSON.parse(outputs.export).spamFilter.blockedItems).toEqual([
       { channel: 'sms', reason: 'detection', blockedAtMs: expect.any(Number), isRestored: false },
     ]);
+  });
+
+  it('lists the battery samples', async () => {
+    const { battery } = await readExport(await startApp());
+
+    expect(battery.samples).toMatchObject([{ levelPercent: 76, temperatureCelsius: 31 }]);
+  });
+
+  it('lists the battery alerts', async () => {
+    const device = createTestDevice();
+    device.batterySource.temperatureCelsius = 47;
+
+    const { battery } = await readExport(await startApp(device));
+
+    expect(battery.alerts).toMatchObject([{ kind: 'batteryOverheated', temperatureCelsius: 47 }]);
+  });
+
+  it('lists the course progress', async () => {
+    const app = await startApp();
+    app.store.dispatch(finishQuiz('scam-texts', 80));
+
+    const { courseProgress } = await readExport(app);
+
+    expect(courseProgress).toMatchObject({ 'scam-texts': { bestScorePercent: 80 } });
+  });
+
+  it('is marked complete when every slice has loaded', () => {
+    expect(JSON.parse(outputs.export).isComplete).toBe(true);
+  });
+
+  it('is marked incomplete when a slice is unreadable', async () => {
+    const device = createTestDevice();
+    device.keyValueStorage.entries.set('lapwing.courses', '{');
+
+    expect((await readExport(await startApp(device))).isComplete).toBe(false);
   });
 });
