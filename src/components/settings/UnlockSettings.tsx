@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useBiometricSensor } from '../../hooks/useBiometricSensor';
 import { useIsBiometricEnrolled } from '../../hooks/useIsBiometricEnrolled';
 import { disableBiometrics } from '../../store/session/biometricThunks';
 import { selectCredentialMethod } from '../../store/session/sessionSlice';
@@ -18,6 +19,7 @@ export default function UnlockSettings(): ReactElement {
   const dispatch = useAppDispatch();
   const method = useAppSelector(selectCredentialMethod);
   const { isBiometricEnabled, isRecoveryCodeConfirmed } = useAppSelector(selectSettings);
+  const sensor = useBiometricSensor();
   const lacksEnrollment = useIsBiometricEnrolled() === false;
   return (
     <ListGroup>
@@ -28,8 +30,8 @@ export default function UnlockSettings(): ReactElement {
         onPress={() => navigation.navigate('ChangeCredential')}
       />
       <SwitchRow
-        icon="finger-print"
-        title={t('credential.biometric.label')}
+        icon={sensor.icon}
+        title={t(`credential.${sensor.textKey}.label`)}
         subtitle={t(
           lacksEnrollment ? 'settings.biometricNotEnrolled' : 'settings.biometricSummary',
         )}
