@@ -1,8 +1,10 @@
+import type { LICENCE_NOTICES } from './licenceNotices';
+
 export interface DataCredit {
   name: string;
   use: 'spyware' | 'trackers' | 'links' | 'spam';
   attribution: string;
-  licence: string;
+  licence: keyof typeof LICENCE_NOTICES;
   source: string;
 }
 
@@ -54,7 +56,7 @@ export const DATA_CREDITS: DataCredit[] = [
   {
     name: 'Unicode confusables',
     use: 'links',
-    attribution: 'Unicode, Inc.',
+    attribution: 'Copyright (c) 1991-2020 Unicode, Inc.',
     licence: 'Unicode License',
     source: 'unicode.org/reports/tr39',
   },
@@ -94,10 +96,3 @@ export const DATA_CREDITS: DataCredit[] = [
     source: 'github.com/yizhu-joy/SmishX',
   },
 ];
-
-/** The notice that the MIT licence requires beside each copyright line. */
-export const MIT_PERMISSION_NOTICE = `Permission is hereby granted, free of charge, to any person obtaining a copy of this software and associated documentation files (the "Software"), to deal in the Software without restriction, including without limitation the rights to use, copy, modify, merge, publish, distribute, sublicense, and/or sell copies of the Software, and to permit persons to whom the Software is furnished to do so, subject to the following conditions:
-
-The above copyright notice and this permission notice shall be included in all copies or substantial portions of the Software.
-
-THE SOFTWARE IS PROVIDED "AS IS", WITHOUT WARRANTY OF ANY KIND, EXPRESS OR IMPLIED, INCLUDING BUT NOT LIMITED TO THE WARRANTIES OF MERCHANTABILITY, FITNESS FOR A PARTICULAR PURPOSE AND NONINFRINGEMENT. IN NO EVENT SHALL THE AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM, OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE SOFTWARE.`;

@@ -10,7 +10,8 @@ import Logo from '../../components/Logo';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
 import SectionLabel from '../../components/SectionLabel';
-import { DATA_CREDITS, MIT_PERMISSION_NOTICE, type DataCredit } from '../../constants/dataCredits';
+import { DATA_CREDITS, type DataCredit } from '../../constants/dataCredits';
+import { LICENCE_NOTICES } from '../../constants/licenceNotices';
 import type { IconName } from '../../theme/icons';
 
 const USE_ICONS: Record<DataCredit['use'], IconName> = {
@@ -25,8 +26,7 @@ export default function AboutScreen(): ReactElement {
   const navigation = useNavigation();
 
   function openCredit({ name, attribution, licence, source }: DataCredit): void {
-    const notice = licence === 'MIT' ? [MIT_PERMISSION_NOTICE] : [];
-    const paragraphs = [source, t('settings.about.adapted'), attribution, ...notice];
+    const paragraphs = [source, t('settings.about.adapted'), attribution, LICENCE_NOTICES[licence]];
     navigation.navigate('Licence', { name, licence, text: paragraphs.join('\n\n') });
   }
 
