@@ -27,6 +27,13 @@ test('a week of battery use can be reviewed', async ({ preview }) => {
   await expect(preview.simulator).toContainText('Battery reached 47 °C');
   await preview.getText('The battery is too hot').scrollIntoViewIfNeeded();
   await preview.checkScreen('battery-hot', 'The battery is too hot');
+  for (const isHot of [false, true, false, true, false]) {
+    await preview.setSimulatorCheckbox('Battery at 47 °C', isHot);
+    await expect(preview.getText('The battery is too hot')).toBeVisible({ visible: isHot });
+  }
+  await preview.pressButton('See all');
+  await preview.getText('Battery reached 46 °C').scrollIntoViewIfNeeded();
+  await preview.checkScreen('battery-all-alerts', 'Battery reached 46 °C');
 });
 
 test('the battery screen starts without a history', async ({ preview }) => {

@@ -42,6 +42,16 @@ test('a course can be completed after a failed quiz', async ({ preview }) => {
   await expect(preview.getText('Completed · Best score 100%')).toBeVisible();
 });
 
+test('the overview says when every course is finished', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.pressSimulatorButton('Finish every course at the next start');
+  await preview.pressSimulatorButton('Restart the app’s process');
+  await preview.enterPin();
+  await preview.openTab('More');
+  await preview.pressButton(/^Courses/);
+  await preview.checkScreen('courses-all-complete', 'You finished every course');
+});
+
 test('a quiz explains each answer', async ({ preview }) => {
   await openCourses(preview);
   await preview.pressButton(/^Scam texts and links/);
