@@ -1,6 +1,8 @@
 import { parse } from 'tldts';
 
 import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
+import { isEnglishWord } from './englishWords';
+import { isHostInDomains } from './host';
 import type { Imitation } from './linkThreat';
 import { LURE_WORD_PATTERN, splitWords } from './lureWords';
 import { findDifference, isSingleEdit, isTransposition } from './textDifference';
@@ -14,9 +16,10 @@ const MIN_SINGLE_EDIT_LENGTH = 9;
 /** Cheap endings, free app hosting and dynamic DNS, which the listed brands do not trade under. */
 const HIGH_RISK_SUFFIXES = new Set(
   splitWords(`
-    bond buzz cf cfd click cyou ga gq icu ml monster quest rest sbs tk top vip xin xyz
-    ddns.net duckdns.org dynv6.net firebaseapp.com hopto.org netlify.app pages.dev vercel.app
-    web.app webflow.io workers.dev
+    bond buzz cc cf cfd click cyou delivery ga gq help icu ml monster my.id quest rest sbs support
+    tk top vip xin xyz
+    ddns.net duckdns.org dynv6.net firebaseapp.com hopto.org netlify.app pages.dev repl.co
+    serveirc.com typedream.app vercel.app web.app webflow.io workers.dev yolasite.com
   `),
 );
 /** Registries that check who registers, such as `gov.uk`, `edu` and `bank.in`. */
@@ -73,7 +76,10 @@ function findMisspelledBrand(word: string): Brand | undefined {
 
 /** Finds `paypa1.com` and `netfliix.example.com`, and marks the characters that differ. */
 function findMisspelling(host: string, labels: string[]): Imitation | null {
-  for (const word of labels.flatMap((label) => label.split('-'))) {
+  const text = labels.join('-');
+  // Some brands' names contain a lure word, so the text is also searched undivided.
+  const words = [text, ...text.split(LURE_WORD_PATTERN)].flatMap((phrase) => phrase.split('-'));
+  for (const word of new Set(words)) {
     const brand = findMisspelledBrand(word);
     if (brand !== undefined) {
       const { index, added } = findDifference(word, brand.name);
@@ -85,6 +91,18 @@ function findMisspelling(host: string, labels: string[]): Imitation | null {
   return null;
 }
 
+/** Tells whether `name` only starts an English word, as `revolut` starts `revolution`. */
+function isAccidentalPrefix(name: string, word: string): boolean {
+  const [firstPart = ''] = word.split(LURE_WORD_PATTERN);
+  return firstPart.startsWith(name) && isEnglishWord(firstPart);
+}
+
+function findPrefixBrands(word: string): Brand[] {
+  return findLongBrands(word).filter(
+    ({ name }) => word.startsWith(name) && !isAccidentalPrefix(name, word),
+  );
+}
+
 /** Returns the brands whose name is a word of `label`, or, if long, starts one. */
 function findNamedBrands(label: string): Brand[] {
   const words = label.split(WORD_SEPARATOR);
@@ -94,8 +112,7 @@ function findNamedBrands(label: string): Brand[] {
     // A short name after a lure word is more often a suffix, as in `accounting`.
     .filter((word) => word.length > MAX_SUFFIX_LENGTH || label.startsWith(word));
   return [...words, ...joinedWords].flatMap(
-    (word) =>
-      brandsByName.get(word) ?? findLongBrands(word).filter(({ name }) => word.startsWith(name)),
+    (word) => brandsByName.get(word) ?? findPrefixBrands(word),
   );
 }
 
@@ -146,10 +163,13 @@ export function findBrandImitation(host: string): Imitation | null {
 
 /** Finds `https://paypal.com@example.net`, where the brand's domain is only a user name. */
 export function findBrandInUserInfo({ userInfo, host }: WebAddress): Imitation | null {
-  if (!userInfo.includes('.') || isGenuineHost(host)) {
+  if (!userInfo.includes('.')) {
     return null;
   }
   const labels = userInfo.toLowerCase().split(/[^a-z\d]+/, MAX_USER_INFO_WORD_COUNT);
   const brand = BRANDS.find((candidate) => containsAddress(labels, candidate));
-  return brand === undefined ? null : { imitatedDomain: brand.domain, markedIndexes: [] };
+  if (brand === undefined || isHostInDomains(host, new Set([brand.domain]))) {
+    return null;
+  }
+  return { imitatedDomain: brand.domain, markedIndexes: [] };
 }

@@ -10,10 +10,13 @@ const MIN_PART_LENGTH = 4;
 const MIN_WORD_LENGTH = 5;
 /** The accents of words that English borrowed, as in `résumé`, `naïve` and `televisión`. */
 const LOANWORD_ACCENTS = /é(?!r$)|[èêçñ]|[ao]ï|ô[lt]|ía$|ión/g;
+/** Spanish and Portuguese require these accents, as in `láser`, `vídeo` and `fórmula`. */
+const IBERIAN_STRESS_ACCENT =
+  /[áéíóú][b-df-hj-np-tv-z]+(?:[aeiou]+[lmr]|[aeiou][b-df-hj-np-tv-z]?[ao]s?)$/;
 
 let englishWords: Set<string> | undefined;
 
-function isEnglishWord(text: string): boolean {
+export function isEnglishWord(text: string): boolean {
   englishWords ??= new Set(mostCommonWords.concat(commonWords, lessCommonWords));
   return text.length >= MIN_PART_LENGTH && englishWords.has(text);
 }
@@ -27,6 +30,10 @@ function isEnglishWordOrPair(text: string): boolean {
   );
 }
 
+function isIberianCognate(word: string): boolean {
+  return isAscii(word.replace(IBERIAN_STRESS_ACCENT, '')) && isEnglishWord(getSkeleton(word));
+}
+
 /** English has no accents, so one on an English word, as in `wàllet`, is a disguise. */
 export function hasAccentedEnglishWord(label: string): boolean {
   const skeleton = getSkeleton(label);
@@ -36,6 +43,6 @@ export function hasAccentedEnglishWord(label: string): boolean {
   return label
     .split(/[-\d]/)
     .filter((word) => word.length >= MIN_WORD_LENGTH)
-    .filter((word) => !isAscii(word.replace(LOANWORD_ACCENTS, '')))
+    .filter((word) => !isAscii(word.replace(LOANWORD_ACCENTS, '')) && !isIberianCognate(word))
     .some((word) => isEnglishWordOrPair(getSkeleton(word)));
 }

@@ -1,4 +1,4 @@
-import { type Brand, BRANDS, foldAsciiLookalikes } from './brands';
+import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
 import { hasAccentedEnglishWord } from './englishWords';
 import type { Imitation } from './linkThreat';
 import { isInLocalAlphabet, isOrdinarySpelling } from './orthographies';
@@ -28,6 +28,8 @@ const NON_LATIN_TOP_LEVEL_DOMAINS = new Set(
 const FINANCE_TOP_LEVEL_DOMAINS = new Set(
   'cash exchange finance financial markets money network'.split(' '),
 );
+/** These registries reserve every accented spelling of a name for the holder of that name. */
+const BUNDLING_TOP_LEVEL_DOMAINS = new Set(['br', 'ca']);
 
 function hasMixedScripts(word: string): boolean {
   return CONFUSABLE_SCRIPTS.filter((script) => script.test(word)).length > 1;
@@ -66,6 +68,14 @@ function isLocalName(label: string, topLevelDomain: string): boolean {
   return LATIN_LETTER.test(label)
     ? isInLocalAlphabet(label, topLevelDomain)
     : !isAscii(topLevelDomain) || NON_LATIN_TOP_LEVEL_DOMAINS.has(topLevelDomain);
+}
+
+function isAccentedGenuineHost(displayHost: string, topLevelDomain: string): boolean {
+  return (
+    BUNDLING_TOP_LEVEL_DOMAINS.has(topLevelDomain) &&
+    isInLocalAlphabet(displayHost, topLevelDomain) &&
+    isGenuineHost(getSkeleton(displayHost))
+  );
 }
 
 function findImitatedBrand(label: string, topLevelDomain: string): Brand | undefined {
@@ -117,6 +127,9 @@ function findMarkedIndexes(labels: string[], deceptiveLabel: string): number[] {
 export function findHomograph(displayHost: string): Imitation | null {
   const labels = displayHost.split('.');
   const topLevelDomain = labels.pop() ?? '';
+  if (isAccentedGenuineHost(displayHost, topLevelDomain)) {
+    return null;
+  }
   for (const label of labels.filter((candidate) => !isAscii(candidate))) {
     const brand = findImitatedBrand(label, topLevelDomain);
     if (brand !== undefined || isDeceptiveLabel(label, topLevelDomain)) {

@@ -11,18 +11,25 @@ export const ENGLISH_LURE_WORDS = splitWords(`
 
 /** More such words, of several languages, without their accents. */
 const OTHER_LURE_WORDS = splitWords(`
-  acceso accesso acesso actualizar alert alerta amende anmelden antifraude atualizacao auth
-  authentication bloqueo cadastro cancel clientes colis confirm connexion consegna cuenta
-  desbloqueio dogrulama dostawa entrega erstattung giris inloggen kargo konto kyc livraison
-  logowanie missed pacco package paczka paket pakket paquete payee platnosc rastreio rebate
-  redelivery reembolso remboursement resgate rimborso securise securite seguranca
-  seguridad sicherheit sicurezza suivi support taxa track validate validation verifica
-  verificacion verificar verificatie verification verifikasi verifizierung weryfikacja zoll
+  acceso accesso acesso actualizar alert alerta amende anmelden antifraude atualizacao
+  authentication authentification authorise authorize bloqueo cadastro cancel clientes colis confirm
+  connexion consegna cuenta deregister desbloqueio dogrulama dostawa entrega erstattung findmy giris
+  inloggen kargo konto kyc livraison logowanie messagerie missed pacco package paczka paiement paket
+  pakket paquete payee platnosc rastreio rebate recover redelivery reembolso remboursement resgate
+  rimborso securise securite seguranca seguridad sicherheit sicurezza soporte suivi support validate
+  validation verifica verificacion verificar verificatie verification verifikasi verifizierung
+  violation weryfikacja www
 `);
 
-/** Longer words come first, so that `tracking` is not matched as `track`. */
+/** These also occur inside ordinary words, such as `author`, `coffee` and `soundtrack`. */
+const STANDALONE_LURE_WORDS = splitWords(`
+  auth compte device fee find help id lost reset sso taxa toll track zoll
+`);
+
+/** Longer words come first, so that `recovery` is not matched as `recover`. */
 export const LURE_WORD_PATTERN = new RegExp(
   [...ENGLISH_LURE_WORDS, ...OTHER_LURE_WORDS]
     .sort((first, second) => second.length - first.length)
+    .concat(`(?<![a-z])(?:${STANDALONE_LURE_WORDS.join('|')})(?![a-z])`)
     .join('|'),
 );

@@ -37,6 +37,8 @@ describe('homographs', () => {
     ['a name of Cyrillic look-alikes only', '\u0455\u0441\u043e\u0440\u0435.com', 'scope.com'],
     ['an accent on a brand', 'nätwest.com', 'natwest.com'],
     ['an accent on a brand under a country code', 'amazön.de', 'amazon.com'],
+    ['an accent on a brand as a subdomain', 'itaú.example.com.br', 'itau.com.br'],
+    ['an accent that anyone can register', 'pöstbank.de', 'postbank.de'],
     ['an accent on a misspelled brand', 'santandérr.com', 'santander.com'],
     ['an accent on an English word', 'gardenfúrniture.com', 'gardenfurniture.com'],
     ['accents of no single language', 'zøñka.com', 'zonka.com'],
@@ -62,6 +64,10 @@ describe('homographs', () => {
     'hôtel.com',
     'españa.com',
     'clínicadental.com',
+    'vídeo.com',
+    'fórmula.com',
+    'láser.com',
+    'www.itaú.com.br',
     'construção.com',
     'cittàdelvino.com',
     'żółw.pl',
@@ -124,7 +130,14 @@ describe('ASCII imitations', () => {
     ['sbi-kyc.in', 'sbi.co.in'],
     ['usps.top', 'usps.com'],
     ['coinbase.pages.dev', 'coinbase.com'],
+    ['royalmail-fee.com', 'royalmail.com'],
+    ['dhl-zoll.com', 'dhl.com'],
+    ['wwwpaypal.com', 'paypal.com'],
+    ['paypa1login.com', 'paypal.com'],
+    ['trsutwallet.com', 'trustwallet.com'],
+    ['paypal.support', 'paypal.com'],
     ['https://www.paypal.com@example.net/', 'paypal.com'],
+    ['https://paypal.com@sites.google.com/view/a', 'paypal.com'],
   ])('reports %s as an imitation of %s', (url, imitatedDomain) => {
     expect(findThreat(url)).toMatchObject({ rule: 'brandImitation', imitatedDomain });
   });
@@ -145,6 +158,12 @@ describe('ASCII imitations', () => {
     'accounting.example.com',
     'finance.com',
     'whats-new-on-netflix.com',
+    'sparkasse-zollernalb.de',
+    'netflix-soundtracks.com',
+    'apple-pay.examplebank.com',
+    'revolutionpayments.com',
+    'interactive-support.com',
+    'https://google.com@accounts.google.com/',
   ])('accepts %s', (url) => {
     expect(findThreat(url)).toBeNull();
   });
