@@ -24,7 +24,11 @@ export const BROWSERS: Browser[] = [
   { packageName: 'com.ecosia.android', label: 'Ecosia', addressBarNames: CHROMIUM_BAR },
   { packageName: 'com.microsoft.emmx', label: 'Edge', addressBarNames: CHROMIUM_BAR },
   { packageName: 'org.mozilla.firefox', label: 'Firefox', addressBarNames: FIREFOX_BAR },
-  { packageName: 'org.mozilla.focus', label: 'Firefox Focus', addressBarNames: FIREFOX_BAR },
+  {
+    packageName: 'org.mozilla.focus',
+    label: 'Firefox Focus',
+    addressBarNames: [...FIREFOX_BAR, 'display_url'],
+  },
   { packageName: 'com.opera.browser', label: 'Opera', addressBarNames: OPERA_BAR },
   { packageName: 'com.opera.mini.native', label: 'Opera Mini', addressBarNames: OPERA_BAR },
   {
