@@ -30,4 +30,6 @@ export interface LinkSource {
   onObservation: Subscribe<LinkObservation>;
   /** Presses Back once `packageName` is the active window again; gives up after 2 s. */
   navigateBack(packageName: string): void;
+  /** Reports the URLs that `packageName` shows now, even if they have not changed. */
+  requestObservation(packageName: string): void;
 }

@@ -8,6 +8,9 @@ export const MESSAGING_PACKAGE_NAME = 'com.whatsapp';
 export class FakeLinkSource implements LinkSource {
   /** The apps that received Back. While Lapwing is in front, no app does. */
   readonly backPackageNames: string[] = [];
+  /** Simulates a page that traps Back with its own history entries. */
+  isBackIgnored = false;
+  private readonly openUrlsByPackageName = new Map<string, string>();
   private scope: LinkReadingScope | null = null;
   private readonly observations = createEmitter<LinkObservation>();
   private readonly core: CoreFakes;
@@ -34,14 +37,26 @@ export class FakeLinkSource implements LinkSource {
     if (!this.core.appLifecycle.isForeground()) {
       this.backPackageNames.push(packageName);
     }
+    if (!this.isBackIgnored) {
+      this.openUrlsByPackageName.delete(packageName);
+    }
+  }
+
+  requestObservation(packageName: string): void {
+    const url = this.openUrlsByPackageName.get(packageName);
+    if (url !== undefined) {
+      this.reportUrls({ origin: 'addressBar', packageName, urls: [url], hasInteraction: false });
+    }
   }
 
   openUrl(url: string, packageName = BROWSER_PACKAGE_NAME): void {
+    this.openUrlsByPackageName.set(packageName, url);
     this.reportUrls({ origin: 'addressBar', packageName, urls: [url], hasInteraction: true });
   }
 
   redirectToUrl(url: string, packageName = BROWSER_PACKAGE_NAME): void {
-    this.reportUrls({ origin: 'addressBar', packageName, urls: [url], hasInteraction: false });
+    this.openUrlsByPackageName.set(packageName, url);
+    this.requestObservation(packageName);
   }
 
   showMessageUrls(urls: string[], packageName = MESSAGING_PACKAGE_NAME): void {

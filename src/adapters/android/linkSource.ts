@@ -20,5 +20,6 @@ export function createLinkSource(binding: LinksBinding, eventQueue: NativeEventQ
     onObservation: (handler) =>
       eventQueue.subscribeToQueuedEvent('linksObserved', observationSchema, handler),
     navigateBack: (packageName) => binding.navigateBack(packageName),
+    requestObservation: (packageName) => binding.requestObservation(packageName),
   };
 }

@@ -90,6 +90,9 @@ export const linksSlice = createSlice({
       state.warning = null;
       state.exemptions = [action.payload, ...state.exemptions].slice(0, MAX_EXEMPTION_COUNT);
     },
+    linkWarningExpired(state) {
+      state.warning = null;
+    },
   },
   extraReducers: (builder) => {
     // A warning left with Home or Recents ends without an exemption, so the page warns again.
@@ -120,6 +123,7 @@ export const {
   linkSettingsLoaded,
   linkSourceDetected,
   linkWarningAnswered,
+  linkWarningExpired,
 } = linksSlice.actions;
 export const {
   selectIsHostExempt,

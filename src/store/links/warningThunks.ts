@@ -2,6 +2,7 @@ import {
   type LinkBlock,
   linkBlocked,
   linkWarningAnswered,
+  linkWarningExpired,
   selectIsHostExempt,
   selectLinkBlocks,
   selectLinkWarning,
@@ -9,6 +10,7 @@ import {
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { LinkObservation } from '../../ports/linkSource';
 import type { ObservedThreat } from '../../services/links/linkObserver';
+import { selectIsForeground } from '../app/appSlice';
 import { logEvent } from '../events/eventThunks';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk, RootState } from '../types';
@@ -16,6 +18,17 @@ import type { AppThunk, RootState } from '../types';
 const PROCEED_DURATION_MS = 10 * MINUTE_MS;
 /** The browser shows the page again for a moment before Back reaches it. */
 const GO_BACK_DURATION_MS = 2 * SECOND_MS;
+const UNSEEN_WARNING_TIMEOUT_MS = 30 * SECOND_MS;
+
+/** When the phone refuses to raise the app, nobody answers the warning, which would block others. */
+function hasExpiredWarning(state: RootState, wallTimeMs: number): boolean {
+  const warning = selectLinkWarning(state);
+  return (
+    warning !== null &&
+    !selectIsForeground(state) &&
+    Math.abs(wallTimeMs - warning.occurredAtMs) >= UNSEEN_WARNING_TIMEOUT_MS
+  );
+}
 
 /** A link in a message warns once, so that its conversation can be reopened and deleted. */
 function isRepeatedWarning(state: RootState, host: string, observation: LinkObservation): boolean {
@@ -32,6 +45,10 @@ export function warnAboutLink(
 ): AppThunk {
   return (dispatch, getState, { ports }) => {
     const { origin, packageName, elapsedMs } = observation;
+    const occurredAtMs = ports.clock.getWallTimeMs();
+    if (hasExpiredWarning(getState(), occurredAtMs)) {
+      dispatch(linkWarningExpired());
+    }
     const state = getState();
     if (
       selectIsHostExempt(state, threat.host, elapsedMs) ||
@@ -40,7 +57,6 @@ export function warnAboutLink(
       return;
     }
     const id = ports.cryptography.createUuid();
-    const occurredAtMs = ports.clock.getWallTimeMs();
     dispatch(linkBlocked({ id, threat, path, origin, packageName, occurredAtMs }));
     if (selectLinkWarning(state) === null && selectSettings(state).isLinkSoundEnabled) {
       ports.soundPlayer.playSound({ soundId: 'warning' });
@@ -71,6 +87,10 @@ export function rejectLink(warning: LinkBlock): AppThunk {
     dispatch(endWarning(warning, isOpenPage ? GO_BACK_DURATION_MS : 0));
     if (isOpenPage) {
       ports.linkSource?.navigateBack(warning.packageName);
+      // A page can trap Back, and an unchanged address bar causes no observation.
+      ports.scheduler.scheduleTask(GO_BACK_DURATION_MS, () =>
+        ports.linkSource?.requestObservation(warning.packageName),
+      );
     }
   };
 }

@@ -118,6 +118,17 @@ describe('a dangerous page', () => {
     ]);
   });
 
+  it('is not silenced by an earlier warning that never appeared', async () => {
+    const { advanceTime, device, openUrl } = await startProtectedApp();
+    device.activityControl.bringToFront = () => {};
+    await openUrl();
+    await advanceTime(60_000);
+
+    await openUrl();
+
+    expect(device.soundPlayer.playedSounds).toHaveLength(2);
+  });
+
   it('is ignored after link protection is turned off', async () => {
     const { device, getWarning, openUrl, store } = await startProtectedApp();
 
@@ -148,6 +159,20 @@ describe('"Go back"', () => {
     store.dispatch(rejectLink(warning));
 
     expect(device.linkSource.backPackageNames).toHaveLength(1);
+  });
+
+  it.each([
+    ['warns again when the page ignores Back', true],
+    ['does not warn again once the browser has left the page', false],
+  ])('%s', async (_description, isBackIgnored) => {
+    const { advanceTime, device, getWarning, openUrl, pressGoBack } = await startProtectedApp();
+    device.linkSource.isBackIgnored = isBackIgnored;
+    await openUrl();
+
+    pressGoBack();
+    await advanceTime(2000);
+
+    expect(getWarning() !== null).toBe(isBackIgnored);
   });
 
   it.each([
