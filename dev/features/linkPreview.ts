@@ -1,5 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
-import { linkProtectionToggled, selectLinkWarning } from '../../src/store/links/linksSlice';
+import {
+  linkProtectionToggled,
+  MAX_LINK_BLOCK_COUNT,
+  selectLinkWarning,
+} from '../../src/store/links/linksSlice';
 import { allowDomain, checkUrl } from '../../src/store/links/linkThunks';
 import { rejectLink } from '../../src/store/links/warningThunks';
 import { FAKE_THREATS } from '../../test/fakes/fakeSignatures';
@@ -10,6 +14,16 @@ const HOMOGRAPH_URL = 'https://xn--pypal-4ve.com/signin';
 const DEMO_INTERVAL_MS = 15 * HOUR_MS + 7 * MINUTE_MS;
 const REDIRECT_HOSTS = ['short', 'clicks', 'offers', 'bonus', 'you-won'].map(
   (name) => `${name}.example`,
+);
+const SCAM_DOMAINS = [
+  'royalmail-fee.example',
+  FAKE_THREATS.phishingDomain,
+  'paypal.com.customer-service-centre.account-review.example',
+  FAKE_THREATS.spywareDomain,
+];
+const FULL_LOG_URLS = Array.from(
+  { length: MAX_LINK_BLOCK_COUNT },
+  (_, index) => `m${index}.${SCAM_DOMAINS[index % SCAM_DOMAINS.length]}`,
 );
 
 export const linkPreview: PreviewFeature = {
@@ -56,6 +70,11 @@ export const linkPreview: PreviewFeature = {
           type: 'button',
           label: 'Redirect four times',
           onPress: () => REDIRECT_HOSTS.forEach((host) => linkSource.redirectToUrl(host)),
+        },
+        {
+          type: 'button',
+          label: 'Fill the blocked links',
+          onPress: () => linkSource.showMessageUrls(FULL_LOG_URLS),
         },
       ],
     },

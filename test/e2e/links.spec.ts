@@ -21,6 +21,15 @@ test('the warning explains each kind of threat', async ({ preview }) => {
   await expect(preview.getText('Recent activity')).toBeVisible();
 });
 
+test('the blocked list stops at its limit', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.pressSimulatorButton('Fill the blocked links');
+  await preview.pressButton('Go back');
+  await preview.openTab('More');
+  await preview.pressButton(/Link Protection/);
+  await preview.checkScreen('links-blocked-full', 'Blocked (150)');
+});
+
 test('the owner manages the blocked links and the allowlist', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('More');

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Hero from '../../components/Hero';
+import IconTile from '../../components/IconTile';
 import { describeLinkThreat } from '../../components/links/describeLinkThreat';
 import LinkBlockCard from '../../components/links/LinkBlockCard';
 import Screen from '../../components/Screen';
@@ -13,11 +14,15 @@ import { selectLinkWarning } from '../../store/links/linksSlice';
 import { proceedToLink, rejectLink } from '../../store/links/warningThunks';
 import { spacing } from '../../theme/spacing';
 
+/** Below this height in dp, the rings have no room, but the warning still needs its sign. */
+const MIN_HEIGHT_FOR_RINGS = 680;
+
 /** Shows while the app is locked, so it offers nothing that changes a setting or the allowlist. */
 export default function LinkWarningScreen(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const warning = useAppSelector(selectLinkWarning);
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_RINGS;
   useBackHandler(() => warning && dispatch(rejectLink(warning)));
   if (warning === null) {
     return null;
@@ -40,6 +45,9 @@ export default function LinkWarningScreen(): ReactElement | null {
       <View style={styles.content}>
         <Hero
           icon="warning-outline"
+          illustration={
+            isShortScreen && <IconTile icon="warning-outline" tone="dangerous" size={56} />
+          }
           tone="dangerous"
           title={title}
           message={`${reason} ${advice}`}
