@@ -49,6 +49,7 @@ const config: ExpoConfig = {
   icon: './assets/icons/icon.png',
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive-icon.png',
       monochromeImage: './assets/icons/monochrome-icon.png',
@@ -59,6 +60,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: '1',
     entitlements: { 'com.apple.developer.networking.wifi-info': true },
     // Without it, pressing the side button would silence a sounding alarm.
     infoPlist: { UIBackgroundModes: ['audio'] },
