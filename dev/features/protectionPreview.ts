@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '../../src/constants/time';
-import { logInterruption, recordHeartbeat } from '../../src/store/protection/protectionThunks';
+import { heartbeatRecorded } from '../../src/store/protection/protectionSlice';
+import { logInterruption } from '../../src/store/protection/protectionThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewFeature, SimulatorSection } from '../previewFeature';
 
@@ -46,8 +47,8 @@ export const protectionPreview: PreviewFeature = {
       }),
     );
     clock.wallTimeMs += DEMO_INTERRUPTION_AGE_MS;
-    // Earlier heartbeats carry the dates that other demo data set.
-    dispatch(recordHeartbeat());
+    // Otherwise the end of this run would be logged as an interruption.
+    dispatch(heartbeatRecorded(null));
   },
   getSimulatorSections: (device) =>
     device.platform === 'ios' ? [] : [getProtectionSection(device)],

@@ -54,13 +54,11 @@ test('Home reports activity and storage faults', async ({ preview }) => {
 test('iOS lists only its own features', async ({ preview }) => {
   await preview.openDemo('ios');
   await preview.pressButton(/^Protection status/);
-  await preview.checkScreen('protection-ios', '3 features are on and working');
+  await preview.checkScreen('protection-ios', '2 features are on and working');
   await preview.pressButton('Back');
   await preview.pressControl('switch', /^Clap/);
   await preview.setSimulatorCheckbox('camera', false);
-  await preview.setSimulatorCheckbox('notifications', false);
   await preview.pressButton(/^Protection status/);
   await preview.pressButton('Leave “Intruder photos” off');
-  await preview.pressButton('Leave “Battery alerts” off');
   await preview.checkScreen('protection-empty', 'Each feature appears here once you turn it on.');
 });

@@ -23,7 +23,7 @@ import {
   UNINSTALL_GUARD_PERMISSIONS,
 } from '../appLock/appLockSelectors';
 import { selectBatteryPermissionKinds } from '../battery/batterySelectors';
-import { selectGuardDemands } from '../guard/guardSlice';
+import { selectGuardDemands, selectGuardStatus } from '../guard/guardSlice';
 import { selectMonitorStatus } from '../hardware/hardwareSelectors';
 import {
   selectAreScreenLockPhotosPaused,
@@ -132,7 +132,7 @@ function checkSmsCommands(state: RootState): CheckResult | null {
 /** The accessibility service works without the foreground service, which only keeps it alive. */
 function checkAccessibilityFeature(
   state: RootState,
-  status: string,
+  status: 'off' | 'on' | 'permissionNeeded' | 'notWorking',
   permissionKinds: readonly PermissionKind[],
 ): CheckResult | null {
   if (status === 'off') {
@@ -187,7 +187,9 @@ function checkSpamFilter(state: RootState): CheckResult | null {
 }
 
 function checkBatteryAlerts(state: RootState): CheckResult | null {
-  if (!selectIsEnabledByPermission(state, 'batteryAlerts')) {
+  // iOS samples only while the app is open, which must not read as a working alert.
+  const canRunInBackground = selectGuardStatus(state) !== null;
+  if (!canRunInBackground || !selectIsEnabledByPermission(state, 'batteryAlerts')) {
     return null;
   }
   const permissionFaults = selectBatteryPermissionKinds(state).flatMap((kind) =>

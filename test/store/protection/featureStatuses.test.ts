@@ -212,6 +212,16 @@ describe('an alarm', () => {
     expect(getProblems(app)).toMatchObject([{ cause: 'sensorStalled', stoppedIds: ['motion'] }]);
   });
 
+  it('is stopped while another app has the microphone', async () => {
+    const app = await startApp();
+    await armAlarm(app, 'clap');
+
+    app.device.sensorSource.isMicrophoneSilenced = true;
+    await app.advanceTime(10 * SECOND_MS);
+
+    expect(getProblems(app)).toMatchObject([{ cause: 'microphoneBusy', stoppedIds: ['clap'] }]);
+  });
+
   it('is found muted at the next heartbeat with the app closed', async () => {
     const app = await startApp();
     await armAlarm(app, 'charger');
@@ -228,6 +238,6 @@ describe('an alarm', () => {
 
     await armAlarm(app, 'charger');
 
-    expect(listIdsInState(app, 'working')).toEqual(['charger', 'intruderPhotos', 'batteryAlerts']);
+    expect(listIdsInState(app, 'working')).toEqual(['charger', 'intruderPhotos']);
   });
 });
