@@ -122,7 +122,7 @@ function checkSmsCommands(state: RootState): CheckResult | null {
   const faults = [
     ...selectPermissionFaults(state, ['sms'], 'stopped'),
     ...listFaultIf(isPassphraseUnavailable, 'passphraseUnavailable', 'stopped'),
-    ...selectServiceFaults(state, 'limited'),
+    ...(selectHasGuardDemand(state, 'sms') ? selectServiceFaults(state, 'limited') : []),
     ...listFaultIf(selectIsAlarmStreamMuted(state), 'alarmsMuted', 'limited'),
     ...selectPermissionFaults(state, ['deviceAdmin'], 'limited'),
   ];

@@ -15,6 +15,7 @@ import {
   startWithEveryFeature,
 } from '../../support/protection';
 import { createTestDevice, restartApp, startApp, type TestApp } from '../../support/startApp';
+import { startSmsApp } from '../../support/startSmsApp';
 
 interface AffectedIds {
   stopped: FeatureId[];
@@ -190,6 +191,17 @@ describe('a feature without a switch', () => {
     app.store.dispatch(featureDisabled('intruderPhotos'));
 
     expect(getProblems(await restartApp(app))).toEqual([]);
+  });
+});
+
+describe('SMS commands', () => {
+  it('do not report the foreground service when nothing requests it', async () => {
+    const app = await startSmsApp();
+    await changePermission(app, 'deviceAdmin', 'denied');
+
+    await changePermission(app, 'sms', 'denied');
+
+    expect(getProblems(app).map(({ cause }) => cause)).toEqual(['deviceAdmin', 'sms']);
   });
 });
 
