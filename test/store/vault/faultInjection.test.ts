@@ -1,4 +1,7 @@
+import { createStore } from '../../../src/store/createStore';
 import { loadRecoveryCode } from '../../../src/store/session/recoveryThunks';
+import { unlockApp } from '../../../src/store/session/sessionThunks';
+import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { backUpVault, pickBackup, restoreWithCode } from '../../../src/store/vault/backupThunks';
 import {
   addFromPhotoPicker,
@@ -7,6 +10,7 @@ import {
 } from '../../../src/store/vault/importThunks';
 import { unhideItems } from '../../../src/store/vault/itemThunks';
 import { selectVaultSummary } from '../../../src/store/vault/vaultSlice';
+import { startFakeProcess } from '../../fakes/fakeDevice';
 import { DRIVE_URI } from '../../fakes/fakeExternalFiles';
 import { createTestDevice, flushPromises } from '../../support/startApp';
 import {
@@ -124,7 +128,12 @@ function serializeStorage({ externalFiles, gallery, keystore, keyValueStorage, p
 
 /** Runs the transfer on a copy of the prepared phone, and resolves to that copy. */
 async function runTransfer({ app, transfer }, beforeOperation) {
-  const { device, endProcess, store } = await startVaultApp(copyDevice(app.device), app.masterKey);
+  const device = copyDevice(app.device);
+  const { endProcess, ports } = startFakeProcess(device);
+  // A transfer depends on no listener, and starting them all would take most of the run time.
+  const store = createStore(ports);
+  store.dispatch(unlockApp(app.masterKey));
+  store.dispatch(settingsChanged({ isRecoveryCodeConfirmed: true }));
   let operationIndex = 0;
   device.privateFiles.beforeOperation = async (operation, path) =>
     beforeOperation({ device, index: operationIndex++, operation: `${operation} ${path}` });
