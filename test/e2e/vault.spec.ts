@@ -88,14 +88,15 @@ test('the owner backs up, empties and restores the vault', async ({ preview }) =
   await preview.checkScreen('vault-restore-result', '14 items restored');
   await preview.pressSimulatorButton('Add an old vault');
   await preview.pressButton('Done');
-  await preview.checkScreen('vault-archive', /^14 items · /);
+  await preview.checkScreen('vault-archive', '14 items in your old vault');
   await preview.pressButton('Restore');
   await preview.checkScreen('vault-restore-archive', 'Find your backup');
   await preview.pressButton('Restore');
   await preview.phone.getByRole('textbox').fill(code);
   await preview.pressButton('Continue');
   await preview.pressButton('Done');
-  await expect(preview.getText(/^15 items · /)).toBeVisible();
+  await expect(preview.getText(/^14 items · /)).toBeVisible();
+  await expect(preview.getText(/in your old vault/)).toBeHidden();
 });
 
 test('the vault explains each failure', async ({ preview }) => {
