@@ -10,6 +10,7 @@ import {
   type LabelledMessage,
 } from '../spam/labelledMessages';
 import { trainModel } from '../spam/trainModel';
+import { PEER_NAME, trainPeer } from '../spam/trainPeer';
 
 const SET_NAMES = [...PUBLIC_SET_NAMES, MODEL_LABELLED_SET_NAME];
 const ALL_PUBLIC_SETS = 'all public sets';
@@ -17,9 +18,10 @@ const ALL_PUBLIC_SETS = 'all public sets';
 /** In percent. */
 type Targets = Partial<Record<string, { minCaught: number; maxBlocked: number }>>;
 
+const MAX_BLOCKED_PERCENT = 0.5;
 const HELD_OUT_TARGETS: Targets = {
   uci: { minCaught: 92, maxBlocked: 0.18 },
-  [ALL_PUBLIC_SETS]: { minCaught: 90, maxBlocked: 0.5 },
+  [ALL_PUBLIC_SETS]: { minCaught: 90, maxBlocked: MAX_BLOCKED_PERCENT },
 };
 
 interface Prediction extends LabelledMessage {
@@ -54,16 +56,44 @@ function printGroup(name: string, predictions: Prediction[], targets: Targets): 
   }
 }
 
+function isPublic({ setName }: LabelledMessage): boolean {
+  return PUBLIC_SET_NAMES.includes(setName);
+}
+
 function printSection(title: string, predictions: Prediction[], targets: Targets = {}): void {
   console.log(` ${title}`);
-  const publicPredictions = predictions.filter(({ setName }) => PUBLIC_SET_NAMES.includes(setName));
-  printGroup(ALL_PUBLIC_SETS, publicPredictions, targets);
+  printGroup(ALL_PUBLIC_SETS, predictions.filter(isPublic), targets);
   for (const name of SET_NAMES) {
     printGroup(
       name,
       predictions.filter(({ setName }) => setName === name),
       targets,
     );
+  }
+}
+
+/** The second threshold is chosen on the tested messages, which favours the peer. */
+function printPeerSection(
+  trainingMessages: LabelledMessage[],
+  testedMessages: LabelledMessage[],
+): void {
+  console.log(` ${PEER_NAME} on the held-out part of ${ALL_PUBLIC_SETS}`);
+  const scoreText = trainPeer(trainingMessages);
+  const scoreMessages = (isSpam: boolean): number[] =>
+    testedMessages
+      .filter((message) => message.isSpam === isSpam)
+      .map(({ text }) => scoreText(text));
+  const spamScores = scoreMessages(true);
+  const hamScores = scoreMessages(false).sort((first, second) => second - first);
+  const thresholds = {
+    default: 0,
+    tuned: hamScores[Math.floor((hamScores.length * MAX_BLOCKED_PERCENT) / 100)]!,
+  };
+  for (const [name, threshold] of Object.entries(thresholds)) {
+    const countBlocked = (scores: number[]): number =>
+      scores.filter((score) => score > threshold).length;
+    printRate(`${name} threshold: spam caught`, countBlocked(spamScores), spamScores.length);
+    printRate(`${name} threshold: ham blocked`, countBlocked(hamScores), hamScores.length);
   }
 }
 
@@ -81,6 +111,10 @@ export default function evaluateMessageClassifier(dataDirectory: string): void {
     'Held-out part',
     predictMessages(messages, ({ isHeldOut }) => isHeldOut),
     HELD_OUT_TARGETS,
+  );
+  printPeerSection(
+    trainingMessages,
+    messages.filter((message) => message.isHeldOut && isPublic(message)),
   );
   printSection(
     'Each whole set left out of training',

@@ -6,9 +6,17 @@ import { base64 } from '@scure/base';
 
 import { readLabelledMessages } from './labelledMessages';
 import { trainModel } from './trainModel';
-import type { StoredSpamModel } from '../../src/services/spam/spamModel';
+import type {
+  LinearModel,
+  StoredLinearModel,
+  StoredSpamModel,
+} from '../../src/services/spam/spamModel';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/models/spamModel.json');
+
+function encodeModel(model: LinearModel): StoredLinearModel {
+  return { ...model, weights: base64.encode(new Uint8Array(model.weights)) };
+}
 
 const dataDirectory = process.argv[2];
 if (dataDirectory === undefined) {
@@ -17,7 +25,7 @@ if (dataDirectory === undefined) {
 }
 
 const messages = readLabelledMessages(dataDirectory);
-const model = trainModel(messages);
-const stored: StoredSpamModel = { ...model, weights: base64.encode(new Uint8Array(model.weights)) };
+const { spam, notice } = trainModel(messages);
+const stored: StoredSpamModel = { spam: encodeModel(spam), notice: encodeModel(notice) };
 writeFileSync(OUTPUT_PATH, `${JSON.stringify(stored, null, 2)}\n`);
 console.log(`Trained on ${messages.length} messages and wrote ${path.relative('.', OUTPUT_PATH)}`);

@@ -1,6 +1,6 @@
-import { extractFeatures } from './messageFeatures';
-import { parseMessage, type ParsedMessage } from './parsedMessage';
-import { isRoutineNotice, isServiceMessage } from './serviceMessages';
+import { extractFeatures, type FeatureGroup } from './messageFeatures';
+import { hasContactAddress, parseMessage, type ParsedMessage } from './parsedMessage';
+import { isServiceMessage } from './serviceMessages';
 import { getBundledModel, scoreFeatures, type SpamModel } from './spamModel';
 import { findWarningSigns, isLure, type WarningSign } from './warningSigns';
 
@@ -12,13 +12,10 @@ export interface Classification {
   reasons: WarningSign[];
 }
 
-/** Scores above which a message is spam, chosen by cross-validation on the training part. */
-const SPAM_THRESHOLDS = {
-  lureWithContact: -0.5,
-  /** Real delivery and booking notices share most of their wording with the scams that copy them. */
-  routineNotice: 0.7,
-  other: 0.1,
-};
+/** Spam scores above which a message is spam. Thresholds are chosen by cross-validation. */
+const SPAM_THRESHOLDS = { lureWithAddress: -0.4, addressOnly: -0.1, lureOnly: 0, neither: 0.15 };
+/** Above this notice score a message may be a real notice, so it is at most suspicious. */
+const NOTICE_THRESHOLD = -0.2;
 /** A message this far below its spam threshold is still suspicious. */
 const SUSPICIOUS_MARGIN = 0.4;
 /** These can hide in the wording of a personal message or a code, so they warn at any score. */
@@ -35,11 +32,24 @@ function hasWording({ words }: ParsedMessage): boolean {
 }
 
 function getSpamThreshold(message: ParsedMessage, signs: WarningSign[]): number {
-  const { topics } = message;
-  if (signs.some(isLure) && (topics.has('link') || topics.has('phone'))) {
-    return SPAM_THRESHOLDS.lureWithContact;
+  const hasLure = signs.some(isLure);
+  if (hasContactAddress(message)) {
+    return hasLure ? SPAM_THRESHOLDS.lureWithAddress : SPAM_THRESHOLDS.addressOnly;
   }
-  return isRoutineNotice(message, signs) ? SPAM_THRESHOLDS.routineNotice : SPAM_THRESHOLDS.other;
+  return hasLure ? SPAM_THRESHOLDS.lureOnly : SPAM_THRESHOLDS.neither;
+}
+
+/** A scam can add the wording of a notice, so the clearest signs override the notice score. */
+function isPossibleNotice(
+  model: SpamModel,
+  features: FeatureGroup[],
+  signs: WarningSign[],
+): boolean {
+  const isClearScam =
+    signs.includes('prize') ||
+    signs.includes('untraceablePayment') ||
+    (signs.includes('unusualLink') && signs.some(isLure));
+  return !isClearScam && scoreFeatures(model.notice, features) > NOTICE_THRESHOLD;
 }
 
 function getVerdict(
@@ -54,10 +64,11 @@ function getVerdict(
   if (!hasWording(message)) {
     return signs.length > 0 ? 'suspicious' : 'ham';
   }
-  const score = scoreFeatures(model, extractFeatures(message, signs));
+  const features = extractFeatures(message, signs);
+  const score = scoreFeatures(model.spam, features);
   const threshold = getSpamThreshold(message, signs);
   if (score > threshold) {
-    return 'spam';
+    return isPossibleNotice(model, features, signs) ? 'suspicious' : 'spam';
   }
   const hasDecisiveSign = signs.some((sign) => DECISIVE_SIGNS.includes(sign));
   return hasDecisiveSign || score > threshold - SUSPICIOUS_MARGIN ? 'suspicious' : 'ham';

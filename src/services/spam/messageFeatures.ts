@@ -1,8 +1,8 @@
 import type { ParsedMessage } from './parsedMessage';
 import type { WarningSign } from './warningSigns';
 
-/** Features are hashed, so the model holds no word of its training messages. */
-export const BUCKET_COUNT = 2 ** 17;
+/** A prime. Features are hashed, so the model holds no word of its training messages. */
+export const BUCKET_COUNT = 100_003;
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -13,6 +13,7 @@ const TOPIC_VALUE = 0.25;
 const TOPIC_PAIR_VALUE = 0.1;
 const SIGN_VALUE = 0.3;
 const SHAPE_VALUE = 0.25;
+const PUNCTUATION_VALUE = 0.1;
 const WORDS_PER_LENGTH_CLASS = 6;
 const MAX_SHAPE_CLASS = 7;
 
@@ -27,13 +28,14 @@ function hashText(text: string, startIndex = 0, endIndex = text.length): number 
   for (let index = startIndex; index < endIndex; index += 1) {
     hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
   }
-  return (hash ^ (hash >>> 17)) & (BUCKET_COUNT - 1);
+  return (hash >>> 0) % BUCKET_COUNT;
 }
 
 function hashWordGrams(words: string[]): Set<number> {
   const buckets = new Set<number>();
   words.forEach((word, index) => {
-    buckets.add(hashText(word));
+    // The prefix keeps a word of four letters apart from the same character gram.
+    buckets.add(hashText(`=${word}`));
     buckets.add(hashText(`${words[index - 1] ?? '^'}+${word}`));
   });
   return buckets;
@@ -90,5 +92,6 @@ export function extractFeatures(message: ParsedMessage, signs: WarningSign[]): F
       SIGN_VALUE,
     ),
     createNamedGroup(describeShape(message, signs), SHAPE_VALUE),
+    createNamedGroup([...new Set(message.punctuation)], PUNCTUATION_VALUE),
   ];
 }

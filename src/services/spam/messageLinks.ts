@@ -31,8 +31,8 @@ const UNAMBIGUOUS_SUFFIXES = createSet(
   'biz cc cfd cn com cyou edu gov icu info io net org sbs top vip xyz',
 );
 const SHORTENER_DOMAINS = createSet(`
-  bit.do bit.ly cutt.ly is.gd ow.ly qrco.de rb.gy rebrand.ly s.id shorturl.at t.co t.ly t.me tiny.cc
-  tinyurl.com wa.me`);
+  app.link bit.do bit.ly cutt.ly is.gd ow.ly page.link qrco.de rb.gy rebrand.ly s.id shorturl.at t.co
+  t.ly t.me tiny.cc tinyurl.com wa.me`);
 const GOVERNMENT_SUFFIX_PATTERN = /^(gov|(gov|gob|gouv|govt|go|nhs|nic|bank)\.[a-z]{2})$/;
 const BRAND_DOMAINS = new Set(Object.values(brandList.domainsByCategory).flat());
 /** Where a brand with a .com domain is assumed to own its name too. */

@@ -32,6 +32,11 @@ function findTopics(words: string[]): Set<Topic> {
 }
 
 export function parseMessage(body: string): ParsedMessage {
-  const { words, linkKinds } = tokenizeMessage(body);
-  return { words, linkKinds, topics: findTopics(words) };
+  const tokens = tokenizeMessage(body);
+  return { ...tokens, topics: findTopics(tokens.words) };
+}
+
+/** Returns whether `message` gives an unknown link, a phone number or a short code to respond to. */
+export function hasContactAddress({ topics }: ParsedMessage): boolean {
+  return topics.has('link') || topics.has('phone') || topics.has('shortCode');
 }

@@ -1,6 +1,6 @@
-import type { ParsedMessage } from './parsedMessage';
+import { hasContactAddress, type ParsedMessage } from './parsedMessage';
 import type { Topic } from './topicTerms';
-import { isLure, type WarningSign } from './warningSigns';
+import type { WarningSign } from './warningSigns';
 
 const CODE_TERM =
   '(?:code|otp|passcode|pin|tac|tan|netcode|password|codigo|codice|kode|код|码|ओटीपी|कोड)';
@@ -13,18 +13,16 @@ const ACCOUNT_REFERENCE_PATTERN =
 
 /** A real code or bank alert can show these signs beside a helpline number. */
 const HARMLESS_SIGNS: WarningSign[] = ['urgency', 'fakeAlert', 'loan'];
-const RESPONSE_TOPICS: Topic[] = ['link', 'phone', 'shortCode'];
 /** A code can name its site, but a link with one of these topics asks for a visit. */
 const BAIT_TOPICS: Topic[] = ['action', 'denial', 'parcel', 'claim', 'threat', 'fraud'];
 
 /** "OTP to redeem your reward" names a prize, but offers no way to act on it. */
-function hasUsableLure({ topics, words }: ParsedMessage, signs: WarningSign[]): boolean {
-  if (signs.includes('codeRequest') || (signs.includes('loan') && topics.has('link'))) {
+function hasUsableLure(message: ParsedMessage, signs: WarningSign[]): boolean {
+  if (signs.includes('codeRequest') || (signs.includes('loan') && message.topics.has('link'))) {
     return true;
   }
   const offersResponse =
-    RESPONSE_TOPICS.some((topic) => topics.has(topic)) ||
-    words.some((word) => word.startsWith('reply'));
+    hasContactAddress(message) || message.words.some((word) => word.startsWith('reply'));
   return offersResponse && signs.some((sign) => !HARMLESS_SIGNS.includes(sign));
 }
 
@@ -45,9 +43,4 @@ export function isServiceMessage(message: ParsedMessage, signs: WarningSign[]): 
     !hasUsableLure(message, signs) &&
     ((isOneTimeCode(text, message) && !isCouponCode) || isBankAlert(text, message))
   );
-}
-
-/** Returns whether `message` reads like an order, booking or billing notice with no lure. */
-export function isRoutineNotice({ topics }: ParsedMessage, signs: WarningSign[]): boolean {
-  return topics.has('routine') && !signs.some(isLure) && !signs.includes('unusualLink');
 }

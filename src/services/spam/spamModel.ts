@@ -2,29 +2,42 @@ import { base64 } from '@scure/base';
 
 import type { FeatureGroup } from './messageFeatures';
 
-/** A linear model. Weights are quantized to one byte: the real weight is `weight * weightScale`. */
-export interface SpamModel {
+/** Weights are quantized to one byte: the real weight is `weight * weightScale`. */
+export interface LinearModel {
   bias: number;
   weightScale: number;
   weights: Int8Array;
 }
 
-/** The content of `assets/models/spamModel.json`, whose weights are Base64. */
-export type StoredSpamModel = Omit<SpamModel, 'weights'> & { weights: string };
+/** Each linear model separates its class from all other messages. */
+export interface SpamModel {
+  spam: LinearModel;
+  /** Real notices from businesses, which share most of their wording with the scams that copy them. */
+  notice: LinearModel;
+}
+
+/** `weights` is Base64. */
+export type StoredLinearModel = Omit<LinearModel, 'weights'> & { weights: string };
+/** The content of `assets/models/spamModel.json`. */
+export type StoredSpamModel = Record<keyof SpamModel, StoredLinearModel>;
 
 let bundledModel: SpamModel | undefined;
 
+function decodeModel(stored: StoredLinearModel): LinearModel {
+  return { ...stored, weights: new Int8Array(base64.decode(stored.weights)) };
+}
+
 export function getBundledModel(): SpamModel {
   if (bundledModel === undefined) {
-    const stored = require('../../../assets/models/spamModel.json') as StoredSpamModel;
-    bundledModel = { ...stored, weights: new Int8Array(base64.decode(stored.weights)) };
+    const { spam, notice } = require('../../../assets/models/spamModel.json') as StoredSpamModel;
+    bundledModel = { spam: decodeModel(spam), notice: decodeModel(notice) };
   }
   return bundledModel;
 }
 
-/** Returns about -1 or less for typical ham, and about 1 or more for typical spam. */
+/** Returns about 1 or more for a typical message of the model's class, and -1 or less for another. */
 export function scoreFeatures(
-  { bias, weightScale, weights }: SpamModel,
+  { bias, weightScale, weights }: LinearModel,
   groups: FeatureGroup[],
 ): number {
   let score = bias;

@@ -26,22 +26,22 @@ export const TOPIC_TERMS = {
   prize: `won win winner prize lottery jackpot reward rewards award awarded congratulations gift
     giveaway lucky selected voucher inaam jeeta jeeto badhai premio ganado gagné gewonnen hadiah
     menang इनाम लॉटरी जीती जीता`,
-  claim: `claim claimed redeem collect eligible entitled apply receive reclame resgate klaim पाने पाएं`,
+  claim: `claim claimed redeem collect eligible entitled apply+now apply+for apply+here to+apply to+receive reclame resgate klaim पाने पाएं`,
   parcel: `parcel package delivery redelivery shipment shipping courier paquete colis paket pakket
     pacco encomenda पार्सल`,
   deliveryProblem: `missed failed unable incomplete incorrect invalid held on+hold redeliver
     reschedule rebook attempted returned fee unpaid duties retenido aduana frais zoll taxa रुका`,
   payment: `pay payment fee fees settle transfer bill invoice pague payer zahlen betalen भुगतान शुल्क`,
-  penalty: `unpaid overdue outstanding penalty toll tolls arrest warrant lawsuit prosecution court
+  penalty: `unpaid overdue outstanding penalty toll tolls arrest lawsuit prosecution court
     legal+action challan violation amende multa boete चालान जुर्माना गिरफ्तार`,
   authority: `hmrc irs ato cra dvla dmv gov govt government tax police medicare mygov सरकारी पुलिस`,
-  refund: `refund rebate compensation allowance grant stimulus owed overpaid beneficiary inheritance
+  refund: `refund rebate compensation a+grant stimulus owed overpaid inheritance
     payout reembolso remboursement erstattung रिफंड`,
   offer: `offer offers sale deal deals promo promotion exclusive unlimited clearance dhamaka oferta
     rebajas soldes ऑफर सेल`,
   discount: `discount %+off _money+off cashback coupon upto half+price for+free 1+free muft descuento
     desconto rabatt diskon छूट मुफ्त`,
-  shopping: 'shop buy+now order+now book+now grab hurry today+only miss+out up+to खरीदें',
+  shopping: 'shop buy+now order+now book+now grab hurry miss+out up+to खरीदें',
   loan: `loan loans pre+approved preapproved debt debts credit+check préstamo empréstimo pinjaman लोन`,
   job: `job jobs part+time hiring recruiter daily+salary from+home resume cv earn earning workers ghar+baithe
     kamaye empleo नौकरी कमाएं`,
@@ -60,9 +60,17 @@ export const TOPIC_TERMS = {
   code: `code otp passcode pin tac tan netcode time+password código codice kode код 码 ओटीपी कोड`,
   transaction: `debited credited spent withdrawn withdrawal purchase transaction txn deposit balance
     bal paid received sent charged declined payment jama compra saldo virement जमा डेबिट`,
-  routine: `shipped dispatched arriving was+delivered out+for your+order pickup track appointment
-    booking booked receipt feedback successful queries questions+? enquiries usage quota departs
-    reply+help please+ignore as+requested you+requested never+share not+share you+for thanks+for is+due धन्यवाद`,
+  orderStatus: `shipped dispatched packed arriving was+delivered been+delivered out+for your+order pickup
+    picked+up track on+its the+way is+ready driver rider`,
+  booking: `appointment booking booked reservation reminder departs flight pnr check+in technician engineer
+    prescription reception`,
+  receipt: `receipt successful statement processed generated registered activated is+confirmed is+due due+on
+    due+by autopay`,
+  feedback: `feedback experience how+was rate+your rate+our rate+the you+for thanks+for धन्यवाद`,
+  serviceStatus: 'usage quota have+used outage maintenance roaming delayed',
+  helpline: 'queries questions+? enquiries helpline reply+help text+help need+help',
+  reassurance: `please+ignore can+ignore no+action as+requested you+requested you+asked never+share not+share
+    never+ask the+app`,
   conversation: 'i im ill ive my me lol haha he she him ok gonna yaar bhai',
 } as const;
 

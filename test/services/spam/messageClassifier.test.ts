@@ -38,6 +38,15 @@ describe('legitimate messages', () => {
   });
 
   it.each([
+    'Northloom: your wool blanket has shipped. Track it: https://nlm.example/t/7 Reply STOP to opt out',
+    'Your appointment at Hill Clinic is confirmed for 3 May. Manage it at https://hill.example/a/2',
+    'Thank you for dining at Saffron. Please share your feedback: https://saffron.example/f',
+    'Your water bill of Rs 410 is due on 9 June. View it at https://water.example/b Please ignore if paid.',
+  ])('does not block the business notice %j', (body) => {
+    expect(classifyMessage(body).verdict).not.toBe('spam');
+  });
+
+  it.each([
     'Running ten minutes late, order me a coffee please',
     'Your order has shipped and arrives on Monday. Track it at https://www.amazon.co.uk/orders',
     'Reminder: your dentist appointment is on 4 May at 9:00.',
@@ -84,6 +93,20 @@ describe('spam', () => {
     'Rs 9,000 debited from A/c XX1234. If not done by you, click http://dispute.example',
   ])('does not pass as a code or an alert: %j', (body) => {
     expect(classifyMessage(body).verdict).toBe('spam');
+  });
+
+  it('does not pass as a notice when its lure has an unusual link', () => {
+    const notice =
+      'Your order has shipped and is on its way. Track it in the app. Reply HELP for help.';
+
+    expect(classifyMessage(`${notice} ${SCAM}`).verdict).toBe('spam');
+  });
+
+  it.each([
+    ['refund', 'Mega sale! 50% off all plans with extra benefits: https://shop.example/a'],
+    ['penalty', 'Mega sale! Pay half price and get a free warranty: https://shop.example/a'],
+  ])('is not explained by %s: %j', (sign, body) => {
+    expect(classifyMessage(body).reasons).not.toContain(sign);
   });
 
   it.each([
