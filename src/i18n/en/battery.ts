@@ -68,7 +68,7 @@ export const battery = {
       'The battery lost {{rate}}% an hour with the screen off. It usually loses {{baselineRate}}%.',
   },
   overheatAlert: {
-    title: 'Battery reached {{temperature}} °C',
+    title: 'Battery reached {{temperature}}\u00a0°C',
     bannerTitle: 'The battery is too hot',
     charging: { detail: 'While charging', advice: 'Unplug the phone and let it cool down.' },
     discharging: {

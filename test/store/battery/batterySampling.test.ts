@@ -147,7 +147,7 @@ describe('alerts', () => {
     await flushPromises();
 
     expect(device.notifier.notifications).toMatchObject([
-      { title: 'Battery reached 45.3 °C', body: 'Unplug the phone and let it cool down.' },
+      { title: 'Battery reached 45.3\u00a0°C', body: 'Unplug the phone and let it cool down.' },
     ]);
   });
 });
