@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { en } from './en';
+import { hi } from './hi';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +15,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 void i18n.init({
-  resources: { en: { translation: en } },
+  resources: { en: { translation: en }, hi: { translation: hi } },
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,

@@ -1,0 +1,95 @@
+import type { battery as english } from '../en/battery';
+import type { Translation } from '../translation';
+
+export const battery: Translation<typeof english> = {
+  title: 'बैटरी',
+  summary: 'लेवल और खपत',
+  percent: '{{percent}}%',
+  temperature: '{{temperature}} °C',
+  levelAndTemperature: '{{percent}}% · {{temperature}} °C',
+  status: {
+    charging: 'चार्जर लगा है',
+    discharging: 'बैटरी पर',
+    underOneHour: 'एक घंटे से कम बाकी',
+    hours_one: 'करीब {{count}} घंटा बाकी',
+    hours_other: 'करीब {{count}} घंटे बाकी',
+    days_one: 'करीब {{count}} दिन बाकी',
+    days_other: 'करीब {{count}} दिन बाकी',
+  },
+  metrics: { level: 'लेवल', temperature: 'तापमान', power: 'पावर' },
+  readFailed: { title: 'बैटरी की जानकारी नहीं मिली', message: 'फ़ोन बैटरी का लेवल नहीं बता रहा।' },
+  notificationsReason: 'असामान्य खपत या गर्मी के अलर्ट के लिए नोटिफ़िकेशन की अनुमति दें।',
+  batteryExemptionReason: 'Lapwing को बैकग्राउंड में चलने दें, वरना बैटरी की जाँच छूट जाएगी।',
+  usageAccessReason: 'इस्तेमाल का ऐक्सेस दें, ताकि Lapwing जान सके कि स्क्रीन कब बंद थी।',
+  foregroundOnly: {
+    title: 'Lapwing खुला होने पर ही मापता है',
+    message: 'iPhone में ऐप बैकग्राउंड में बैटरी नहीं जाँच सकते, इसलिए डेटा अधूरा रहेगा और अलर्ट नहीं मिलेंगे।',
+  },
+  chart: {
+    rangeLabel: 'अवधि',
+    title: 'औसत खपत',
+    unit: 'प्रति घंटा',
+    day: {
+      name: '24 घंटे',
+      summary: 'पिछले 24 घंटों में औसत खपत {{rate}}% प्रति घंटा रही। सबसे ज़्यादा: {{peak}}।',
+    },
+    week: {
+      name: '7 दिन',
+      summary: 'पिछले 7 दिनों में औसत खपत {{rate}}% प्रति घंटा रही। सबसे ज़्यादा: {{peak}}।',
+    },
+    emptyTitle: 'खपत अभी मापी नहीं गई',
+    emptyMessage: 'चार्जर हटाने के करीब एक घंटे बाद चार्ट दिखेगा।',
+    bars: {
+      discharging: { name: 'बैटरी पर', readout: '{{time}}: {{rate}}% प्रति घंटा' },
+      screenOn: { name: 'स्क्रीन चालू', readout: '{{time}}: {{rate}}% प्रति घंटा, स्क्रीन चालू' },
+      screenOff: { name: 'स्क्रीन बंद', readout: '{{time}}: {{rate}}% प्रति घंटा, स्क्रीन बंद' },
+      screenUnknown: { name: 'स्क्रीन का पता नहीं', readout: '{{time}}: {{rate}}% प्रति घंटा' },
+      abnormal: { name: 'असामान्य', readout: '{{time}}: {{rate}}% प्रति घंटा, असामान्य' },
+      charging: { name: 'चार्जर पर', readout: '{{time}}: चार्जर पर' },
+      gap: { name: 'डेटा नहीं', readout: '{{time}}: डेटा नहीं' },
+    },
+  },
+  alerts: {
+    title: 'अलर्ट',
+    showAll: 'सभी देखें',
+    timeRange: '{{start}}–{{end}}',
+    noneTitle: 'कोई अलर्ट नहीं',
+    noneMessage: 'स्क्रीन बंद होने पर बैटरी आम तौर पर हर घंटे {{rate}}% घटती है।',
+    learningTitle: 'रोज़ की खपत समझी जा रही है',
+    learningMessage: 'बिना चार्जर करीब दो रातों के बाद खपत के अलर्ट शुरू होंगे।',
+  },
+  drainAlert: {
+    title: 'असामान्य खपत',
+    overnightTitle: 'रात में असामान्य खपत',
+    detail: 'हर घंटे {{rate}}%, आम तौर पर {{baselineRate}}%',
+    notificationTitle: 'बैटरी की असामान्य खपत',
+    notificationBody: 'स्क्रीन बंद रहते बैटरी हर घंटे {{rate}}% घटी। आम तौर पर {{baselineRate}}% घटती है।',
+  },
+  overheatAlert: {
+    title: 'बैटरी {{temperature}}\u00a0°C तक गर्म हुई',
+    bannerTitle: 'बैटरी बहुत गर्म है',
+    charging: { detail: 'चार्जिंग के दौरान', advice: 'चार्जर हटाएँ और फ़ोन ठंडा होने दें।' },
+    discharging: { detail: 'बैटरी पर चलते समय', advice: 'फ़ोन छाँव में रखें और कुछ देर न चलाएँ।' },
+  },
+  detailsTitle: 'जानकारी',
+  usage: {
+    title: 'हर ऐप की बैटरी खपत',
+    subtitle: 'फ़ोन की सेटिंग खुलेगी',
+    failed: 'सेटिंग का पेज नहीं खुला।',
+  },
+  health: {
+    title: 'बैटरी की सेहत',
+    value: '~{{percent}}%',
+    measuring: 'माप जारी है',
+    labels: { rated: 'सेहत', peak: 'इंस्टॉल के बाद से सेहत' },
+    details: {
+      rated: '{{ratedCapacity}} में से करीब {{capacity}} mAh क्षमता',
+      peak: 'क्षमता करीब {{capacity}} mAh है। पूरी गिरावट देखने के लिए नई बैटरी की क्षमता डालें।',
+      measuring: 'आम इस्तेमाल में एक-दो दिन लगते हैं',
+    },
+    explanation:
+      'सेहत एक अंदाज़ा है: नई बैटरी के मुकाबले अब कितनी क्षमता बची है। नई बैटरी की क्षमता डिब्बे या कंपनी की वेबसाइट पर मिलेगी। उसके बिना सिर्फ़ Lapwing इंस्टॉल करने के बाद की गिरावट दिखती है।',
+    fieldLabel: 'नई बैटरी की क्षमता (mAh)',
+    invalidCapacity: '{{minimum}} से {{maximum}} तक की संख्या डालें।',
+  },
+};

@@ -1,0 +1,75 @@
+import type { intruders as english } from '../en/intruders';
+import type { Translation } from '../translation';
+
+export const intruders: Translation<typeof english> = {
+  title: 'घुसपैठिए',
+  summary: 'गलत कोशिशों पर ली गई फ़ोटो',
+  photoCount_one: '{{count}} फ़ोटो, एन्क्रिप्टेड',
+  photoCount_other: '{{count}} फ़ोटो, एन्क्रिप्टेड',
+  newBadge: 'नई',
+  newCount_one: '{{count}} नई',
+  newCount_other: '{{count}} नई',
+  fullBadge: 'जगह नहीं',
+  damagedTile: 'खुल नहीं सकती',
+  triggers: { appUnlock: 'Lapwing अनलॉक', appLock: 'लॉक किया ऐप', screenLock: 'लॉक स्क्रीन' },
+  empty: {
+    title: 'किसी घुसपैठिए की फ़ोटो नहीं',
+    message: 'लगातार तीन गलत कोशिशों पर फ़्रंट कैमरा फ़ोटो लेता है। उसे सिर्फ़ आप देख सकते हैं।',
+    action: 'गलत कोशिश का अलार्म',
+  },
+  loadFailed: { title: 'फ़ोटो की सूची नहीं खुली', message: 'कुछ भी मिटाया नहीं गया है।' },
+  almostFull: {
+    title: '{{maxPhotoCount}} में से {{photoCount}} फ़ोटो हो गईं',
+    message: 'नई फ़ोटो की जगह बनाने के लिए गैरज़रूरी फ़ोटो मिटाएँ।',
+  },
+  full: {
+    title: 'नई फ़ोटो के लिए जगह नहीं',
+    message: 'Lapwing {{maxPhotoCount}} फ़ोटो रखता है और खुद कोई नहीं मिटाता। जगह बनाने के लिए कुछ मिटाएँ।',
+  },
+  paused: {
+    title: 'लॉक स्क्रीन पर फ़ोटो लेना रुका है',
+    notificationBody: 'फिर शुरू करने के लिए टैप करें।',
+    message: 'Android ने कैमरा रोक रखा है। Lapwing से बाहर जाएँ और उसे दोबारा खोलें।',
+  },
+  adminReason: 'लॉक स्क्रीन की गलत कोशिशें भी पकड़ने के लिए Lapwing को डिवाइस एडमिन बनाएँ।',
+  attemptsNotification: {
+    title: 'किसी ने आपका फ़ोन खोलने की कोशिश की',
+    body: '{{failureCount}} गलत कोशिशें हुईं। ज़्यादा जानने के लिए Lapwing में “घुसपैठिए” खोलें।',
+  },
+  missedPhotos: 'बिना फ़ोटो वाली कोशिशें',
+  share: 'शेयर करें',
+  shareFailed: 'यह फ़ोटो शेयर नहीं हुई।',
+  deleteAll: 'सभी फ़ोटो मिटाएँ',
+  deleteTitle_one: 'यह फ़ोटो मिटाएँ?',
+  deleteTitle_other: 'सभी {{count}} फ़ोटो मिटाएँ?',
+  deleteMessage: 'मिटाई गई फ़ोटो वापस नहीं आएगी। सबूत की ज़रूरत पड़ सकती हो, तो पहले शेयर कर लें।',
+  deleteFailed: 'एक फ़ोटो नहीं मिटी। फिर कोशिश करें।',
+  events: {
+    photographed: 'घुसपैठिए की फ़ोटो ली गई',
+    attempts: {
+      appUnlock: 'Lapwing खोलने की कोशिशें',
+      appLock: 'लॉक ऐप खोलने की कोशिशें',
+      screenLock: 'लॉक स्क्रीन पर कोशिशें',
+    },
+    missedReasons: {
+      refused: 'फ़ोटो नहीं: कैमरे की अनुमति नहीं है',
+      busy: 'फ़ोटो नहीं: कैमरा व्यस्त था या उपलब्ध नहीं था',
+      failed: 'फ़ोटो नहीं: कैमरा नहीं चला',
+      timeout: 'फ़ोटो नहीं: कैमरे ने बहुत देर लगाई',
+      backgroundRestricted: 'फ़ोटो नहीं: फ़ोन ने बैकग्राउंड में कैमरा रोका',
+      interrupted: 'फ़ोटो नहीं: Lapwing पहले ही बंद हो गया',
+      galleryFull: 'फ़ोटो नहीं: “घुसपैठिए” में जगह नहीं है',
+      storageFailed: 'फ़ोटो सेव नहीं हुई',
+    },
+  },
+  viewer: {
+    position: '{{itemCount}} में से {{itemNumber}}',
+    previous: 'पिछला',
+    next: 'अगला',
+    zoomIn: 'ज़ूम इन करें',
+    zoomOut: 'ज़ूम आउट करें',
+    zoomLevel: '{{percent}}%',
+    damagedTitle: 'यह फ़ोटो खुल नहीं सकती',
+    damagedMessage: 'फ़ाइल खराब है, या यह फ़ोन इसका फ़ॉर्मैट नहीं दिखा सकता।',
+  },
+};
