@@ -1,9 +1,8 @@
 import { createAndroidBatterySource } from './batterySource';
 import { getBatteryBinding } from '../../../modules/lapwing/src/battery';
 import type { BatteryPorts } from '../../ports/batteryPorts';
-import type { CorePorts } from '../../ports/corePorts';
 
-export function createAndroidBatteryPorts(_core: CorePorts): BatteryPorts {
+export function createAndroidBatteryPorts(): BatteryPorts {
   const binding = getBatteryBinding();
   return {
     batterySource: createAndroidBatterySource(binding),

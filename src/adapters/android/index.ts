@@ -15,7 +15,7 @@ import { getProtectionBinding } from '../../../modules/lapwing/src/protection';
 import type { Ports } from '../../ports';
 import { createDeviceLocale } from '../common/deviceLocale';
 
-/** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
+/** An area that needs permissions adds their handlers to `core.permissions`. */
 export function createAndroidPorts(): Ports {
   const core = createAndroidCorePorts();
   return {
@@ -28,8 +28,8 @@ export function createAndroidPorts(): Ports {
     ...createAndroidScanPorts(core),
     ...createAndroidAppLockPorts(core),
     ...createAndroidHardwarePorts(core),
-    ...createAndroidLinkPorts(core),
+    ...createAndroidLinkPorts(),
     ...createAndroidSpamPorts(core),
-    ...createAndroidBatteryPorts(core),
+    ...createAndroidBatteryPorts(),
   };
 }

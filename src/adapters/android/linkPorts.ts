@@ -1,9 +1,8 @@
 import { createLinkSource } from './linkSource';
 import { getSharedEventQueue } from './sharedEventQueue';
 import { getLinksBinding } from '../../../modules/lapwing/src/links';
-import type { CorePorts } from '../../ports/corePorts';
 import type { LinkPorts } from '../../ports/linkPorts';
 
-export function createAndroidLinkPorts(_core: CorePorts): LinkPorts {
+export function createAndroidLinkPorts(): LinkPorts {
   return { linkSource: createLinkSource(getLinksBinding(), getSharedEventQueue()) };
 }

@@ -1,7 +1,6 @@
 import type { AppLockPorts } from '../../ports/appLockPorts';
-import type { CorePorts } from '../../ports/corePorts';
 
 /** iOS tells no app which other app is on screen. */
-export function createIosAppLockPorts(_core: CorePorts): AppLockPorts {
+export function createIosAppLockPorts(): AppLockPorts {
   return { windowMonitor: null };
 }

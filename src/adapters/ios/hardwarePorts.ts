@@ -1,7 +1,6 @@
-import type { CorePorts } from '../../ports/corePorts';
 import type { HardwarePorts } from '../../ports/hardwarePorts';
 
 /** iOS reports no camera or microphone use of other apps. */
-export function createIosHardwarePorts(_core: CorePorts): HardwarePorts {
+export function createIosHardwarePorts(): HardwarePorts {
   return { hardwareUseSource: null };
 }

@@ -13,7 +13,7 @@ import { createIosVaultPorts } from './vaultPorts';
 import type { Ports } from '../../ports';
 import { createDeviceLocale } from '../common/deviceLocale';
 
-/** Each area's factory also adds the handlers of its permissions to `core.permissions`. */
+/** An area that needs permissions adds their handlers to `core.permissions`. */
 export function createIosPorts(): Ports {
   const core = createIosCorePorts();
   return {
@@ -21,13 +21,13 @@ export function createIosPorts(): Ports {
     backgroundPolicy: null,
     deviceLocale: createDeviceLocale(Localization),
     ...createIosIntruderPorts(core),
-    ...createIosSmsPorts(core),
+    ...createIosSmsPorts(),
     ...createIosVaultPorts(core),
     ...createIosScanPorts(core),
-    ...createIosAppLockPorts(core),
-    ...createIosHardwarePorts(core),
-    ...createIosLinkPorts(core),
-    ...createIosSpamPorts(core),
+    ...createIosAppLockPorts(),
+    ...createIosHardwarePorts(),
+    ...createIosLinkPorts(),
+    ...createIosSpamPorts(),
     ...createIosBatteryPorts(core),
   };
 }

@@ -1,6 +1,5 @@
-import type { CorePorts } from '../../ports/corePorts';
 import type { LinkPorts } from '../../ports/linkPorts';
 
-export function createIosLinkPorts(_core: CorePorts): LinkPorts {
+export function createIosLinkPorts(): LinkPorts {
   return { linkSource: null };
 }
