@@ -16,6 +16,19 @@ const microphonePermission =
 const motionPermission = 'Lapwing sounds an alarm when your phone is moved.';
 const photosPermission = 'Lapwing moves the photos and videos you choose into your vault.';
 
+const HINDI_USAGE_TEXTS = {
+  NSCameraUsageDescription: 'Lapwing तीन बार गलत पिन डालने वाले की फ़ोटो लेता है।',
+  NSFaceIDUsageDescription: 'Lapwing ऐप अनलॉक करने और अलार्म रोकने के लिए Face ID इस्तेमाल करता है।',
+  NSLocationWhenInUseUsageDescription:
+    'Lapwing को आपकी लोकेशन सिर्फ़ वाई-फ़ाई नेटवर्क का नाम पढ़ने के लिए चाहिए।',
+  NSMicrophoneUsageDescription:
+    'Lapwing आपका फ़ोन ढूँढने के लिए तीन तालियों की आवाज़ सुनता है। कोई आवाज़ सेव नहीं होती।',
+  NSMotionUsageDescription: 'आपका फ़ोन हिलाए जाने पर Lapwing अलार्म बजाता है।',
+  NSPhotoLibraryAddUsageDescription:
+    'आप जो फ़ोटो और वीडियो वॉल्ट से निकालते हैं, Lapwing उन्हें आपकी लाइब्रेरी में वापस रखता है।',
+  NSPhotoLibraryUsageDescription: 'Lapwing आपके चुने हुए फ़ोटो और वीडियो आपके वॉल्ट में ले जाता है।',
+};
+
 /** Libraries declare these for step counting, push messages, install tracking and icon badges. */
 const UNUSED_PERMISSIONS = [
   'android.permission.ACTIVITY_RECOGNITION',
@@ -47,6 +60,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/icon.png',
+  locales: { hi: { ios: HINDI_USAGE_TEXTS } },
   android: {
     package: APPLICATION_ID,
     versionCode: 1,
@@ -114,6 +128,7 @@ const config: ExpoConfig = {
     './plugins/withConfigChanges.ts',
     './plugins/withFeedCheck.ts',
     './plugins/withOfflineRelease.ts',
+    './plugins/withPhotoPermission.ts',
   ],
 };
 

@@ -1,5 +1,7 @@
-import { cpSync, readFileSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+
+import { z } from 'zod';
 
 import { findComponentProblems } from './components';
 import { runExpoCli } from './expoCli';
@@ -8,13 +10,20 @@ import {
   findModuleRegistrationProblems,
   parseSubclasses,
 } from './kotlinDeclarations';
-import { type AndroidProject, findReleaseProblems, getReleasePermissions } from './releaseRules';
-import { findResourceProblems, listResources } from './resources';
+import {
+  type AndroidProject,
+  findReleaseProblems,
+  getReleasePermissions,
+  PERMISSIONS_PAGE_PATH,
+} from './releaseRules';
+import { findResourceProblems, findTranslationProblems, listResources } from './resources';
 import { MODULE_SOURCE_DIRECTORY, readSourceFiles } from './sourceFiles';
 import { findElements, parseXml, type XmlElement } from './xml';
 import moduleConfig from '../../modules/lapwing/expo-module.config.json';
 
 const PREBUILD_INPUT_PATHS = ['app.config.ts', 'assets', 'modules', 'package.json', 'plugins'];
+
+const lockFileSchema = z.object({ packages: z.record(z.string(), z.unknown()) });
 
 /** Prebuild writes into its project, so it runs on a copy. Returns the app's `src` directory. */
 function runPrebuild(outputDirectory: string): string {
@@ -30,6 +39,15 @@ function readXml(...pathSegments: string[]): XmlElement {
   return parseXml(readFileSync(join(...pathSegments), 'utf8'));
 }
 
+/** Covers the npm packages. The manifests of their Maven dependencies exist only in a Gradle build. */
+function readLibraryManifests(): XmlElement[] {
+  const { packages } = lockFileSchema.parse(JSON.parse(readFileSync('package-lock.json', 'utf8')));
+  return Object.keys(packages)
+    .map((packageDirectory) => join(packageDirectory, 'android/src/main/AndroidManifest.xml'))
+    .filter((path) => existsSync(path))
+    .map((path) => readXml(path));
+}
+
 function readAndroidProject(appDirectory: string): AndroidProject {
   const mainManifest = readXml(appDirectory, 'main/AndroidManifest.xml');
   const [application] = findElements(mainManifest, 'application');
@@ -38,8 +56,10 @@ function readAndroidProject(appDirectory: string): AndroidProject {
     mainManifest,
     releaseManifest: readXml(appDirectory, 'release/AndroidManifest.xml'),
     moduleManifest: readXml(MODULE_SOURCE_DIRECTORY, 'AndroidManifest.xml'),
+    libraryManifests: readLibraryManifests(),
     dataExtractionRules: rulesPath ? readXml(MODULE_SOURCE_DIRECTORY, `${rulesPath}.xml`) : null,
     appResources: listResources(join(appDirectory, 'main/res')),
+    permissionsPage: readFileSync(PERMISSIONS_PAGE_PATH, 'utf8'),
   };
 }
 
@@ -57,6 +77,10 @@ export function checkManifest(outputDirectory: string): string[] {
     ...findImportProblems(kotlinFiles),
     ...findResourceProblems(moduleFiles, moduleResources),
     ...findResourceProblems(appManifests, [...project.appResources, ...moduleResources]),
+    ...findTranslationProblems(
+      readSourceFiles(join(MODULE_SOURCE_DIRECTORY, 'res/values'), '.xml'),
+      readSourceFiles(join(MODULE_SOURCE_DIRECTORY, 'res/values-hi'), '.xml'),
+    ),
     ...findReleaseProblems(project),
   ];
 }

@@ -1,8 +1,10 @@
 import { getMergedPermissions } from './components';
 import { getDifference } from './sourceFiles';
-import { findElements, type XmlElement } from './xml';
+import { findElements, getAndroidName, type XmlElement } from './xml';
 import { HANDLED_CONFIG_CHANGES } from '../../plugins/withConfigChanges';
 import { ALARM_SOUND_IDS } from '../../src/ports/soundPlayer';
+
+export const PERMISSIONS_PAGE_PATH = 'docs/permissions.md';
 
 const INTERNET_PERMISSION = 'android.permission.INTERNET';
 const BACKUP_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
@@ -18,9 +20,12 @@ export interface AndroidProject {
   mainManifest: XmlElement;
   releaseManifest: XmlElement;
   moduleManifest: XmlElement;
+  libraryManifests: XmlElement[];
   /** The file that the main manifest's `android:dataExtractionRules` names; null without one. */
   dataExtractionRules: XmlElement | null;
   appResources: string[];
+  /** The text of the file at `PERMISSIONS_PAGE_PATH`. */
+  permissionsPage: string;
 }
 
 export function getReleasePermissions(project: AndroidProject): string[] {
@@ -28,6 +33,7 @@ export function getReleasePermissions(project: AndroidProject): string[] {
     project.releaseManifest,
     project.mainManifest,
     project.moduleManifest,
+    ...project.libraryManifests,
   ]);
 }
 
@@ -44,6 +50,25 @@ function findPermissionProblems(project: AndroidProject): string[] {
     problems.push(`Debug builds lack ${INTERNET_PERMISSION}`);
   }
   return problems;
+}
+
+function findUndocumentedPermissions(project: AndroidProject): string[] {
+  return getReleasePermissions(project)
+    .map((name) => name.replace('android.permission.', ''))
+    .filter((name) => !project.permissionsPage.includes(`\`${name}\``));
+}
+
+/** Gradle merges a library's `maxSdkVersion` into a declaration that has none. */
+function findLimitedPermissions(project: AndroidProject): string[] {
+  const limitedNames = project.libraryManifests
+    .flatMap((manifest) => findElements(manifest, 'uses-permission'))
+    .filter(({ attributes }) => attributes['android:maxSdkVersion'] !== undefined)
+    .map(getAndroidName);
+  return [project.mainManifest, project.moduleManifest]
+    .flatMap((manifest) => findElements(manifest, 'uses-permission'))
+    .filter(({ attributes }) => !attributes['android:maxSdkVersion'] && !attributes['tools:node'])
+    .map(getAndroidName)
+    .filter((name) => limitedNames.includes(name));
 }
 
 function findBackupProblems({ mainManifest, dataExtractionRules }: AndroidProject): string[] {
@@ -67,6 +92,10 @@ export function findReleaseProblems(project: AndroidProject): string[] {
   const configChanges = activity?.attributes['android:configChanges']?.split('|') ?? [];
   return [
     ...findPermissionProblems(project),
+    ...findUndocumentedPermissions(project).map(
+      (name) => `${PERMISSIONS_PAGE_PATH} does not list ${name}`,
+    ),
+    ...findLimitedPermissions(project).map((name) => `A library's maxSdkVersion limits ${name}`),
     ...findBackupProblems(project),
     ...getDifference(HANDLED_CONFIG_CHANGES, configChanges).map(
       (name) => `The activity's configChanges lacks ${name}`,

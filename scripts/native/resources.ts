@@ -45,3 +45,18 @@ export function findResourceProblems(files: SourceFile[], resources: string[]): 
     ),
   );
 }
+
+function listStringNames(files: SourceFile[]): string[] {
+  return files
+    .flatMap(({ text }) => findElements(parseXml(text), 'string'))
+    .flatMap(({ attributes }) => attributes.name ?? []);
+}
+
+export function findTranslationProblems(
+  defaultFiles: SourceFile[],
+  hindiFiles: SourceFile[],
+): string[] {
+  return getDifference(listStringNames(defaultFiles), listStringNames(hindiFiles)).map(
+    (name) => `String ${name} is missing from values-hi`,
+  );
+}

@@ -13,6 +13,7 @@ function createProject(searchText = '', replacementText = '') {
     mainManifest: parseFile(`
       <uses-permission android:name="android.permission.INTERNET" />
       <uses-permission android:name="ACTIVITY_RECOGNITION" tools:node="remove" />
+      <uses-permission android:name="READ_MEDIA_IMAGES" tools:node="replace" />
       <application android:allowBackup="false">
         <activity android:configChanges="fontScale|density|locale|layoutDirection" />
       </application>`),
@@ -20,6 +21,12 @@ function createProject(searchText = '', replacementText = '') {
       '<uses-permission android:name="android.permission.INTERNET" tools:node="remove" />',
     ),
     moduleManifest: parseFile('<uses-permission android:name="VIBRATE" />'),
+    libraryManifests: [
+      parseFile(`
+        <uses-permission android:name="USE_BIOMETRIC" />
+        <uses-permission android:name="READ_MEDIA_IMAGES" android:maxSdkVersion="33" />`),
+    ],
+    permissionsPage: '`CAMERA` `INTERNET` `READ_MEDIA_IMAGES` `USE_BIOMETRIC` `VIBRATE`',
     dataExtractionRules: parseFile(`
       <device-transfer>${EXCLUSIONS_XML}</device-transfer>
       <cloud-backup>${EXCLUSIONS_XML}</cloud-backup>`),
@@ -39,6 +46,8 @@ it.each([
   ['Release builds keep android.permission.INTERNET', 'INTERNET" tools:node="remove"', 'INTERNET"'],
   ['Debug builds lack android.permission.INTERNET', 'INTERNET" />', 'CAMERA" />'],
   ['Release builds block VIBRATE, which the module declares', 'ACTIVITY_RECOGNITION', 'VIBRATE'],
+  ['docs/permissions.md does not list READ_SMS', 'USE_BIOMETRIC', 'android.permission.READ_SMS'],
+  ["A library's maxSdkVersion limits READ_MEDIA_IMAGES", ' tools:node="replace"', ''],
   ['The application needs allowBackup="false" and dataExtractionRules', '"false"', '"true"'],
   ['Section device-transfer does not exclude domain root', 'path="."', 'path="cache"'],
   ["The activity's configChanges lacks fontScale", 'fontScale|', ''],

@@ -1,4 +1,4 @@
-import { findResourceProblems } from '../../../scripts/native/resources';
+import { findResourceProblems, findTranslationProblems } from '../../../scripts/native/resources';
 
 it.each([
   ['Sms.kt', 'getString(R.string.title)'],
@@ -15,4 +15,12 @@ it.each([
   expect(findResourceProblems([{ path, text }], ['string/title'])).toEqual([
     `${path}: resource string/body does not exist`,
   ]);
+});
+
+it('reports only the strings that have no Hindi translation', () => {
+  const createFile = (name) => ({ path: 'strings.xml', text: `<string name="${name}" />` });
+
+  expect(findTranslationProblems(['title', 'body'].map(createFile), [createFile('title')])).toEqual(
+    ['String body is missing from values-hi'],
+  );
 });
