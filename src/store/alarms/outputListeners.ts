@@ -17,12 +17,21 @@ import type { AlarmMode } from '../../services/alarms/alarmModes';
 import { guardDemandChanged, type GuardDemand } from '../guard/guardSlice';
 import type { ListenerContext, RootState } from '../types';
 
+/** An intruder can add a cause with wrong PINs, so no cause makes the alarm less noticeable. */
 function selectOutput(state: RootState): { causes: AlarmMode[]; config: AlarmConfig } | null {
   const causes = selectSoundingModes(state);
-  const mode = findLeadingMode(causes) ?? selectTestedMode(state);
-  return mode === null || selectIsInCall(state)
-    ? null
-    : { causes, config: selectAlarmConfig(state, mode) };
+  const leadingMode = findLeadingMode(causes) ?? selectTestedMode(state);
+  if (leadingMode === null || selectIsInCall(state)) {
+    return null;
+  }
+  const configs = [leadingMode, ...causes].map((mode) => selectAlarmConfig(state, mode));
+  const config = {
+    ...selectAlarmConfig(state, leadingMode),
+    volumePercent: Math.max(...configs.map(({ volumePercent }) => volumePercent)),
+    shouldVibrate: configs.some(({ shouldVibrate }) => shouldVibrate),
+    shouldFlash: configs.some(({ shouldFlash }) => shouldFlash),
+  };
+  return { causes, config };
 }
 
 function selectGuardDemand(state: RootState): GuardDemand | null {
