@@ -1,25 +1,34 @@
 import {
   permissionsChecked,
   selectIsPermissionGranted,
+  selectPermissionStatus,
   type PermissionStatuses,
 } from './permissionsSlice';
+import { SECOND_MS } from '../../constants/time';
 import { PERMISSION_KINDS, type PermissionKind } from '../../ports/permissions';
 import { logError } from '../../utils/logError';
 import type { AppThunk } from '../types';
 
+/** After this time the known statuses are published, so that one check cannot block the others. */
+const CHECK_TIMEOUT_MS = 3 * SECOND_MS;
+
 export function refreshPermissions(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ports }) => {
+  return async (dispatch, getState, { ports }) => {
     const statuses: PermissionStatuses = {};
+    const publishStatuses = (): void => void dispatch(permissionsChecked({ ...statuses }));
+    const cancelTimeout = ports.scheduler.scheduleTask(CHECK_TIMEOUT_MS, publishStatuses);
     await Promise.all(
       PERMISSION_KINDS.map(async (kind) => {
         const handler = ports.permissions.handlers[kind];
         if (handler) {
-          // A permission that cannot be checked must not read as granted.
+          // A permission that has never answered, or cannot be checked, must not read as granted.
+          statuses[kind] = selectPermissionStatus(getState(), kind) ?? 'denied';
           statuses[kind] = await handler.getStatus().catch(() => 'denied' as const);
         }
       }),
     );
-    dispatch(permissionsChecked(statuses));
+    cancelTimeout();
+    publishStatuses();
   };
 }
 

@@ -1,7 +1,10 @@
 import { notifyOwner } from '../../../src/store/notifications/notificationThunks';
-import { selectIsPermissionMissing } from '../../../src/store/permissions/permissionsSlice';
+import {
+  selectIsPermissionMissing,
+  selectPermissionStatus,
+} from '../../../src/store/permissions/permissionsSlice';
 import { requestPermission } from '../../../src/store/permissions/permissionThunks';
-import { createTestDevice, flushPromises, startApp } from '../../support/startApp';
+import { createTestDevice, flushPromises, launchApp, startApp } from '../../support/startApp';
 
 describe('a permission', () => {
   it('is checked again on return from system settings', async () => {
@@ -28,6 +31,22 @@ describe('a permission', () => {
     const { store } = await startApp(createTestDevice('ios'));
 
     expect(selectIsPermissionMissing(store.getState(), 'overlay')).toBe(false);
+  });
+});
+
+describe('when one permission check never answers at start-up', () => {
+  it.each([
+    ['camera', 'denied'],
+    ['deviceAdmin', 'granted'],
+  ])('%s reads %s', async (kind, expectedStatus) => {
+    const device = createTestDevice();
+    device.permissions.handlers.camera.getStatus = () => new Promise(() => {});
+
+    const launch = launchApp(device);
+    await flushPromises();
+    await device.clock.advanceTime(10_000, flushPromises);
+
+    expect(selectPermissionStatus((await launch).store.getState(), kind)).toBe(expectedStatus);
   });
 });
 
