@@ -15,6 +15,14 @@ export function getEventCap(type: EventType): number {
   return EVENT_CAPS[type] ?? DEFAULT_EVENT_CAP;
 }
 
+function applyCaps(events: LoggedEvent[]): LoggedEvent[] {
+  const countsByType: Partial<Record<EventType, number>> = {};
+  return events.filter(({ type }) => {
+    countsByType[type] = (countsByType[type] ?? 0) + 1;
+    return countsByType[type] <= getEventCap(type);
+  });
+}
+
 /** Newest first. */
 const initialState: LoggedEvent[] = [];
 
@@ -22,15 +30,15 @@ export const eventsSlice = createSlice({
   name: 'events',
   initialState,
   reducers: {
-    eventsLoaded: (_state, action: PayloadAction<LoggedEvent[]>) => action.payload,
-    eventLogged(state, { payload: event }: PayloadAction<LoggedEvent>) {
-      // Reading the draft would create a proxy for every event.
-      const events = [event, ...(original(state) ?? state)];
-      const evictedEvent = events.filter(({ type }) => type === event.type)[
-        getEventCap(event.type)
-      ];
-      return events.filter((candidate) => candidate !== evictedEvent);
+    /** A slow or repaired read completes after this process has logged events of its own. */
+    eventsLoaded(state, { payload: storedEvents }: PayloadAction<LoggedEvent[]>) {
+      const storedIds = new Set(storedEvents.map(({ id }) => id));
+      const newEvents = original(state).filter(({ id }) => !storedIds.has(id));
+      return applyCaps([...newEvents, ...storedEvents]);
     },
+    // Reading the draft would create a proxy for every event.
+    eventLogged: (state, { payload: event }: PayloadAction<LoggedEvent>) =>
+      applyCaps([event, ...original(state)]),
   },
   selectors: {
     selectEvents: (state) => state,

@@ -1,9 +1,11 @@
 import { selectIsStarted } from '../../../src/store/app/appSlice';
 import { createStore } from '../../../src/store/createStore';
+import { selectEvents } from '../../../src/store/events/eventsSlice';
 import { selectActiveOverlay } from '../../../src/store/overlay/overlaySelectors';
 import { selectIsSliceUnreadable } from '../../../src/store/persistence/persistenceSlice';
 import { selectSettings, settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { startFakeProcess } from '../../fakes/fakeDevice';
+import eventsV1 from '../../fixtures/storage/events.v1.json';
 import { flushPromises } from '../../support/startApp';
 import { getSoundingCauses, movePhone, startArmedApp } from '../alarms/armedApp';
 
@@ -68,4 +70,18 @@ describe('a slice whose read hangs', () => {
 
     expect(selectSettings(store.getState()).isOnboardingComplete).toBe(true);
   });
+});
+
+it('keeps an event that was logged before the event log loaded', async () => {
+  const app = await restartWithHangingReads('keyValueStorage');
+  app.device.keyValueStorage.entries.set('lapwing.events', JSON.stringify(eventsV1));
+  await movePhone(app);
+
+  app.completeReads();
+  await flushPromises();
+
+  expect(selectEvents(app.store.getState())).toMatchObject([
+    { detail: { kind: 'alarmTriggered', mode: 'motion' } },
+    ...eventsV1.data,
+  ]);
 });
