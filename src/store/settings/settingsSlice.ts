@@ -42,6 +42,7 @@ export const settingsSlice = createSlice({
     builder.addCase(masterKeyCreated, (state) => {
       state.isOnboardingComplete = false;
       state.isBiometricEnabled = false;
+      state.isRecoveryCodeConfirmed = false;
     });
     builder.addCase(recoveryCodeReplaced, (state) => {
       state.isRecoveryCodeConfirmed = false;
