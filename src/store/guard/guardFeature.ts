@@ -3,20 +3,22 @@ import { createSelector } from '@reduxjs/toolkit';
 import { guardStatusChanged, selectGuardDemands } from './guardSlice';
 import { i18n } from '../../i18n';
 import type { GuardRequest } from '../../ports/guardService';
+import { selectLanguage } from '../app/appSlice';
 import type { StoreFeature } from '../types';
 
 const selectGuardRequest = createSelector(
-  [selectGuardDemands],
-  (demandsByFeature): GuardRequest | null => {
+  [selectGuardDemands, selectLanguage],
+  (demandsByFeature, language): GuardRequest | null => {
     const demands = Object.values(demandsByFeature).filter((demand) => demand !== null);
     if (demands.length === 0) {
       return null;
     }
+    const t = i18n.getFixedT(language);
     const needsMicrophone = demands.some((demand) => demand.needsMicrophone);
     return {
       notification: {
-        title: i18n.t('shell.guard.title'),
-        body: i18n.t(needsMicrophone ? 'shell.guard.listening' : 'shell.guard.running'),
+        title: t('shell.guard.title'),
+        body: t(needsMicrophone ? 'shell.guard.listening' : 'shell.guard.running'),
       },
       needsWakeLock: demands.some((demand) => demand.needsWakeLock),
       needsMicrophone,

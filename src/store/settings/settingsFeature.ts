@@ -1,7 +1,7 @@
 import { selectSettings, settingsLoaded, settingsSchema } from './settingsSlice';
 import { i18n } from '../../i18n';
 import { resolveLanguage } from '../../i18n/languages';
-import { selectIsForeground } from '../app/appSlice';
+import { languageResolved, selectIsForeground } from '../app/appSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import type { StoreFeature } from '../types';
 
@@ -15,7 +15,7 @@ export const settingsFeature: StoreFeature = {
       createLoadedAction: settingsLoaded,
     }),
   ],
-  startListeners: ({ ports, watchState }) => {
+  startListeners: ({ dispatch, ports, watchState }) => {
     watchState(
       // The phone's own language can change while the app is in the background.
       (state) => ({
@@ -27,6 +27,7 @@ export const settingsFeature: StoreFeature = {
         if (language !== i18n.language) {
           void i18n.changeLanguage(language);
         }
+        dispatch(languageResolved(language));
       },
     );
   },
