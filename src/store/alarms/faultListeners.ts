@@ -1,16 +1,13 @@
 import { isFaultStatus, selectModeStatus, type FaultStatus } from './alarmSelectors';
-import { SECOND_MS } from '../../constants/time';
 import { i18n } from '../../i18n';
 import { SENSOR_MODES, type SensorMode } from '../../services/alarms/alarmModes';
+import { SERVICE_START_TIMEOUT_MS } from '../guard/guardSlice';
 import { showNotificationAfter } from '../notifications/notificationThunks';
 import type { ListenerContext, RootState } from '../types';
 
-/** The service and its microphone access take a moment to start. */
-const FAULT_GRACE_PERIOD_MS = 3 * SECOND_MS;
-
 function getGracePeriodMs(fault: FaultStatus): number {
   // iOS suspends the app moments after it leaves the screen.
-  return fault === 'foregroundNeeded' ? 0 : FAULT_GRACE_PERIOD_MS;
+  return fault === 'foregroundNeeded' ? 0 : SERVICE_START_TIMEOUT_MS;
 }
 
 function selectNotifiableFault(state: RootState, mode: SensorMode): FaultStatus | null {

@@ -62,7 +62,7 @@ export const batterySlice = createSlice({
     screenEventReceived(state, action: PayloadAction<MonotonicTime>) {
       const { history } = state.data;
       // Reading the draft would create a proxy for every sample.
-      state.data.history = applyScreenEvent(original(history) ?? history, action.payload);
+      state.data.history = applyScreenEvent(original(history), action.payload);
       state.screenActivity = 'changed';
     },
     ratedCapacityChanged(state, action: PayloadAction<number | null>) {

@@ -1,6 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { SECOND_MS } from '../../constants/time';
 import type { GuardStatus } from '../../ports/guardService';
+
+/** The service, and its microphone and camera access, take a moment to start. */
+export const SERVICE_START_TIMEOUT_MS = 3 * SECOND_MS;
+
+/** The areas that can need the foreground service. */
+export type GuardClient =
+  'alarms' | 'appLock' | 'hardware' | 'intruders' | 'links' | 'scan' | 'sms' | 'vault';
 
 /** What one feature needs from the foreground service, besides that it runs. */
 export interface GuardDemand {
@@ -10,8 +18,8 @@ export interface GuardDemand {
 }
 
 interface GuardState {
-  /** By feature name; null when the feature does not need the service. */
-  demands: Record<string, GuardDemand | null>;
+  /** Null while a feature does not need the service; absent on a platform without the feature. */
+  demands: Partial<Record<GuardClient, GuardDemand | null>>;
   /** Null on a platform without the service. */
   status: GuardStatus | null;
 }
@@ -24,7 +32,7 @@ export const guardSlice = createSlice({
   reducers: {
     guardDemandChanged(
       state,
-      action: PayloadAction<{ feature: string; demand: GuardDemand | null }>,
+      action: PayloadAction<{ feature: GuardClient; demand: GuardDemand | null }>,
     ) {
       state.demands[action.payload.feature] = action.payload.demand;
     },

@@ -12,17 +12,15 @@ import {
   startTimedOut,
   windowAdvanced,
 } from './hardwareSlice';
-import { HOUR_MS, SECOND_MS } from '../../constants/time';
+import { HOUR_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../ports/subscription';
 import { selectIsOwnerAway } from '../app/appSlice';
-import { guardDemandChanged } from '../guard/guardSlice';
+import { guardDemandChanged, SERVICE_START_TIMEOUT_MS } from '../guard/guardSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import type { ListenerContext, StoreFeature } from '../types';
 
 /** A process ends without notice, so the time after its last checkpoint reads as not monitored. */
 const CHECKPOINT_INTERVAL_MS = HOUR_MS;
-
-const SERVICE_START_TIMEOUT_MS = 3 * SECOND_MS;
 
 function startPeriod({ dispatch, ports: { clock, scheduler } }: ListenerContext): Unsubscribe {
   let cancelCheckpoint = scheduler.scheduleTask(CHECKPOINT_INTERVAL_MS, saveCheckpoint);

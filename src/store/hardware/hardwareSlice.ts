@@ -44,7 +44,7 @@ const initialState: HardwareState = {
 
 /** Reading the draft would create a proxy for every use. */
 function getOriginalUses({ uses }: HardwareData): SensorUse[] {
-  return original(uses) ?? uses;
+  return original(uses);
 }
 
 /** Extends the running period to `nowMs`, and drops what has left the window. */

@@ -1,20 +1,20 @@
 import { FAILURES_PER_PHOTO } from './attemptListeners';
 import { selectAreScreenLockPhotosPaused, selectIsWatchingScreenLock } from './intruderSelectors';
-import { SECOND_MS } from '../../constants/time';
 import { i18n } from '../../i18n';
 import type { ScreenLockOutcome } from '../../ports/deviceAdmin';
 import { selectModeStatus } from '../alarms/alarmSelectors';
 import { selectFailureRecords } from '../attempts/attemptsSlice';
 import { loadFailures, recordFailure, resetFailures } from '../attempts/attemptThunks';
-import { guardDemandChanged, type GuardDemand } from '../guard/guardSlice';
+import {
+  guardDemandChanged,
+  SERVICE_START_TIMEOUT_MS,
+  type GuardDemand,
+} from '../guard/guardSlice';
 import { notifyOwner, showNotificationAfter } from '../notifications/notificationThunks';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import { selectCredentialStatus } from '../session/sessionSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { AppThunk, ListenerContext, RootState } from '../types';
-
-/** The service and its camera access take a moment to start. */
-const PAUSE_GRACE_PERIOD_MS = 3 * SECOND_MS;
 
 function countScreenLockAttempt(outcome: ScreenLockOutcome): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -70,7 +70,7 @@ export function startScreenLockListeners(context: ListenerContext): void {
   );
   runWhile(selectNeedsResumeNotification, () =>
     dispatch(
-      showNotificationAfter(PAUSE_GRACE_PERIOD_MS, {
+      showNotificationAfter(SERVICE_START_TIMEOUT_MS, {
         title: i18n.t('intruders.paused.title'),
         body: i18n.t('intruders.paused.notificationBody'),
       }),

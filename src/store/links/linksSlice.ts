@@ -77,7 +77,7 @@ export const linksSlice = createSlice({
     linkBlocked(state, { payload }: PayloadAction<LinkBlock>) {
       const block = { ...payload, path: payload.path.slice(0, MAX_PATH_LENGTH) };
       // Reading the draft would create a proxy for every block.
-      state.blocks = [block, ...(original(state) ?? state).blocks].slice(0, MAX_LINK_BLOCK_COUNT);
+      state.blocks = [block, ...original(state).blocks].slice(0, MAX_LINK_BLOCK_COUNT);
       // An open page is more urgent than a link that nobody has tapped.
       if (state.warning === null || block.origin === 'addressBar') {
         state.warning = block;

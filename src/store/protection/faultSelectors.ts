@@ -1,14 +1,25 @@
-import { selectIsBackgroundRestricted } from './protectionSlice';
+import { selectIsBackgroundRestricted, selectProtectionData } from './protectionSlice';
 import type { PermissionKind } from '../../ports/permissions';
 import {
   isPermissionCause,
   type Cause,
   type Fault,
+  type FeatureId,
   type Severity,
 } from '../../services/protection/featureStatus';
+import { selectIsAlarmStreamMuted } from '../alarms/alarmSelectors';
 import { selectGuardStatus } from '../guard/guardSlice';
 import { selectIsPermissionMissing } from '../permissions/permissionsSlice';
+import { selectIsSliceUnreadable } from '../persistence/persistenceSlice';
 import type { RootState } from '../types';
+
+/** The slice that holds a feature's switch. The other features keep a second copy on the device. */
+const SWITCH_SLICE_NAMES: Partial<Record<FeatureId, string>> = {
+  smsCommands: 'sms',
+  hardwareMonitor: 'hardware',
+  appScan: 'scan',
+  spamFilter: 'spamSettings',
+};
 
 export function listFaultIf(isPresent: boolean, cause: Cause, severity: Severity): Fault[] {
   return isPresent ? [{ cause, severity }] : [];
@@ -42,4 +53,22 @@ export function selectBatterySettingFaults(state: RootState): Fault[] {
   return selectIsBackgroundRestricted(state)
     ? selectRestrictionFaults(state)
     : selectPermissionFaults(state, ['batteryExemption'], 'limited');
+}
+
+/** Returns what keeps an alarm from being heard, or its screen from opening. */
+export function selectAlarmOutputFaults(state: RootState, mutedSeverity: Severity): Fault[] {
+  return [
+    ...listFaultIf(selectIsAlarmStreamMuted(state), 'alarmsMuted', mutedSeverity),
+    ...selectPermissionFaults(state, ['overlay'], 'limited'),
+  ];
+}
+
+/** True when a feature that was running has fallen back to its defaults, which turn it off. */
+export function selectHasLostSettings(state: RootState, featureId: FeatureId): boolean {
+  const sliceName = SWITCH_SLICE_NAMES[featureId];
+  return (
+    sliceName !== undefined &&
+    selectIsSliceUnreadable(state, sliceName) &&
+    selectProtectionData(state).startedFeatureIds.includes(featureId)
+  );
 }

@@ -1,5 +1,7 @@
 import {
   listFaultIf,
+  selectAlarmOutputFaults,
+  selectHasLostSettings,
   selectIsServiceStopped,
   selectPermissionFaults,
   selectRestrictionFaults,
@@ -10,12 +12,7 @@ import type { PermissionKind } from '../../ports/permissions';
 import type { SensorMode } from '../../services/alarms/alarmModes';
 import type { Cause, Fault, FeatureId } from '../../services/protection/featureStatus';
 import { SPAM_CHANNELS } from '../../services/spam/spamRules';
-import {
-  isFaultStatus,
-  selectIsAlarmStreamMuted,
-  selectModeStatus,
-  type FaultStatus,
-} from '../alarms/alarmSelectors';
+import { isFaultStatus, selectModeStatus, type FaultStatus } from '../alarms/alarmSelectors';
 import {
   APP_LOCK_PERMISSIONS,
   selectAppLockStatus,
@@ -23,10 +20,11 @@ import {
   UNINSTALL_GUARD_PERMISSIONS,
 } from '../appLock/appLockSelectors';
 import { selectBatteryPermissionKinds } from '../battery/batterySelectors';
-import { selectGuardDemands, selectGuardStatus } from '../guard/guardSlice';
+import { selectGuardDemands, selectGuardStatus, type GuardClient } from '../guard/guardSlice';
 import { selectMonitorStatus } from '../hardware/hardwareSelectors';
 import {
   selectAreScreenLockPhotosPaused,
+  selectGalleryStatus,
   selectIsGalleryFull,
 } from '../intruders/intruderSelectors';
 import { selectLinkProtectionStatus } from '../links/linkSelectors';
@@ -40,11 +38,13 @@ import {
 } from '../spam/spamSelectors';
 import type { RootState } from '../types';
 
-export interface CheckResult {
+interface CheckResult {
   faults: Fault[];
   /** True when the feature relies on a process that keeps running. */
   needsProcess: boolean;
   isWaiting?: boolean;
+  /** True until a start-up read that can reveal a fault has completed. */
+  isLoading?: boolean;
 }
 
 /** Translates a feature's own status into faults. Returns null while the feature is off. */
@@ -61,7 +61,7 @@ const ALARM_FAULT_CAUSES: Record<FaultStatus, Cause> = {
 };
 
 /** A feature states its demand only while it is on, and only on a platform that supports it. */
-function selectHasGuardDemand(state: RootState, feature: string): boolean {
+function selectHasGuardDemand(state: RootState, feature: GuardClient): boolean {
   return Boolean(selectGuardDemands(state)[feature]);
 }
 
@@ -79,8 +79,8 @@ function checkAlarm(state: RootState, mode: SensorMode): CheckResult | null {
     : [];
   const faults = [
     ...modeFaults,
-    ...listFaultIf(selectIsAlarmStreamMuted(state), 'alarmsMuted', 'stopped'),
-    ...selectPermissionFaults(state, ['overlay', 'notifications'], 'limited'),
+    ...selectAlarmOutputFaults(state, 'stopped'),
+    ...selectPermissionFaults(state, ['notifications'], 'limited'),
   ];
   return { faults, needsProcess: true, isWaiting: status !== 'armed' };
 }
@@ -95,7 +95,7 @@ function checkIntruderPhotos(state: RootState): CheckResult | null {
     ...listFaultIf(selectIsGalleryFull(state), 'galleryFull', 'stopped'),
     ...listFaultIf(selectAreScreenLockPhotosPaused(state), pauseCause, 'limited'),
   ];
-  return { faults, needsProcess: false };
+  return { faults, needsProcess: false, isLoading: selectGalleryStatus(state) === 'loading' };
 }
 
 function checkScreenLockAttempts(state: RootState): CheckResult | null {
@@ -103,12 +103,11 @@ function checkScreenLockAttempts(state: RootState): CheckResult | null {
     return null;
   }
   const needsProcess = selectHasGuardDemand(state, 'intruders');
-  const isAlarmMuted =
-    selectSettings(state).isWrongAttemptAlarmEnabled && selectIsAlarmStreamMuted(state);
+  const { isWrongAttemptAlarmEnabled } = selectSettings(state);
   const faults = [
     ...selectPermissionFaults(state, ['deviceAdmin'], 'stopped'),
     ...(needsProcess ? selectServiceFaults(state, 'limited') : []),
-    ...listFaultIf(isAlarmMuted, 'alarmsMuted', 'limited'),
+    ...(isWrongAttemptAlarmEnabled ? selectAlarmOutputFaults(state, 'limited') : []),
   ];
   return { faults, needsProcess };
 }
@@ -123,10 +122,11 @@ function checkSmsCommands(state: RootState): CheckResult | null {
     ...selectPermissionFaults(state, ['sms'], 'stopped'),
     ...listFaultIf(isPassphraseUnavailable, 'passphraseUnavailable', 'stopped'),
     ...(selectHasGuardDemand(state, 'sms') ? selectServiceFaults(state, 'limited') : []),
-    ...listFaultIf(selectIsAlarmStreamMuted(state), 'alarmsMuted', 'limited'),
+    ...selectAlarmOutputFaults(state, 'limited'),
     ...selectPermissionFaults(state, ['deviceAdmin'], 'limited'),
   ];
-  return { faults, needsProcess: true, isWaiting: passphraseStatus === 'loading' };
+  const isLoading = passphraseStatus === 'loading';
+  return { faults, needsProcess: true, isWaiting: isLoading, isLoading };
 }
 
 /** The accessibility service works without the foreground service, which only keeps it alive. */
@@ -198,7 +198,7 @@ function checkBatteryAlerts(state: RootState): CheckResult | null {
   return { faults: [...selectRestrictionFaults(state), ...permissionFaults], needsProcess: false };
 }
 
-export const FEATURE_CHECKS: Record<FeatureId, FeatureCheck> = {
+const FEATURE_CHECKS: Record<FeatureId, FeatureCheck> = {
   clap: (state) => checkAlarm(state, 'clap'),
   motion: (state) => checkAlarm(state, 'motion'),
   pocket: (state) => checkAlarm(state, 'pocket'),
@@ -223,3 +223,12 @@ export const FEATURE_CHECKS: Record<FeatureId, FeatureCheck> = {
   spamFilter: checkSpamFilter,
   batteryAlerts: checkBatteryAlerts,
 };
+
+/** Returns null while the feature is off. */
+export function checkFeature(state: RootState, featureId: FeatureId): CheckResult | null {
+  const result = FEATURE_CHECKS[featureId](state);
+  if (result === null && selectHasLostSettings(state, featureId)) {
+    return { faults: [{ cause: 'storageUnreadable', severity: 'stopped' }], needsProcess: false };
+  }
+  return result;
+}

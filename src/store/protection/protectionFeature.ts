@@ -1,6 +1,7 @@
 import {
   selectFeatureStatuses,
   selectInterruptingOutages,
+  selectLoadingFeatureIds,
   selectNextStartedFeatureIds,
   selectOutages,
   selectProcessFeatureIds,
@@ -21,7 +22,7 @@ import {
   recordHeartbeat,
   trackOutages,
 } from './protectionThunks';
-import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { MINUTE_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../ports/subscription';
 import {
   ENABLING_PERMISSIONS,
@@ -31,15 +32,13 @@ import {
 import { logError } from '../../utils/logError';
 import { scheduleRepeatingTask } from '../../utils/scheduleRepeatingTask';
 import { selectIsForeground } from '../app/appSlice';
+import { SERVICE_START_TIMEOUT_MS } from '../guard/guardSlice';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { ListenerContext, RootState, StoreFeature } from '../types';
 
 const HEARTBEAT_INTERVAL_MS = 15 * MINUTE_MS;
-
-/** The service and its microphone access take a moment to start. */
-const OUTAGE_GRACE_PERIOD_MS = 3 * SECOND_MS;
 
 function selectPermittedFeatureIds(state: RootState): FeatureId[] {
   if (!selectSettings(state).isOnboardingComplete) {
@@ -65,7 +64,7 @@ function startHeartbeat({ dispatch, ports }: ListenerContext): Unsubscribe {
 }
 
 function startGracePeriod({ dispatch, ports: { scheduler } }: ListenerContext): Unsubscribe {
-  const cancelTask = scheduler.scheduleTask(OUTAGE_GRACE_PERIOD_MS, () =>
+  const cancelTask = scheduler.scheduleTask(SERVICE_START_TIMEOUT_MS, () =>
     dispatch(outageConfirmed()),
   );
   return () => {
@@ -95,7 +94,13 @@ export const protectionFeature: StoreFeature = {
     watchState(selectNextStartedFeatureIds, (featureIds) =>
       dispatch(startedFeaturesChanged(featureIds)),
     );
-    watchState(selectInterruptingOutages, (outages) => dispatch(trackOutages(outages)));
+    watchState(
+      (state) => ({
+        outages: selectInterruptingOutages(state),
+        loadingIds: selectLoadingFeatureIds(state),
+      }),
+      ({ outages, loadingIds }) => dispatch(trackOutages(outages, loadingIds)),
+    );
     watchState(selectProcessFeatureIds, () => dispatch(recordHeartbeat()));
     runWhile(
       (state) => selectFeatureStatuses(state).some(({ needsProcess }) => needsProcess),

@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
 import { selectBatterySettingFaults } from './faultSelectors';
-import { FEATURE_CHECKS } from './featureChecks';
+import { checkFeature } from './featureChecks';
 import { selectProtectionData } from './protectionSlice';
 import {
   FEATURE_IDS,
@@ -21,17 +21,28 @@ export interface ProtectionSummary {
   featureIds: FeatureId[];
 }
 
+interface CheckedFeature extends FeatureStatus {
+  needsProcess: boolean;
+  isLoading: boolean;
+}
+
 const STATES_BY_SEVERITY = ['stopped', 'limited', 'waiting', 'working'] as const;
 
-function checkFeatures(state: RootState): (FeatureStatus & { needsProcess: boolean })[] {
+function checkFeatures(state: RootState): CheckedFeature[] {
   return FEATURE_IDS.flatMap((featureId) => {
-    const result = FEATURE_CHECKS[featureId](state);
+    const result = checkFeature(state, featureId);
     if (result === null) {
       return [];
     }
-    const { needsProcess, isWaiting = false } = result;
+    const { needsProcess, isWaiting = false, isLoading = false } = result;
     const faults = [...result.faults, ...(needsProcess ? selectBatterySettingFaults(state) : [])];
-    return { featureId, faults, state: getFeatureState(faults, isWaiting), needsProcess };
+    return {
+      featureId,
+      faults,
+      state: getFeatureState(faults, isWaiting),
+      needsProcess,
+      isLoading,
+    };
   });
 }
 
@@ -71,6 +82,10 @@ export const selectInterruptingOutages = createSelector(
         stoppedIds: outage.stoppedIds.filter((id) => startedIds.includes(id)),
       }))
       .filter(({ stoppedIds }) => stoppedIds.length > 0),
+);
+
+export const selectLoadingFeatureIds = createSelector([selectFeatureStatuses], (statuses) =>
+  statuses.filter(({ isLoading }) => isLoading).map(({ featureId }) => featureId),
 );
 
 /** Returns the features that the end of the process would interrupt. */

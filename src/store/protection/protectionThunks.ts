@@ -6,7 +6,7 @@ import {
   selectProtectionData,
 } from './protectionSlice';
 import type { Clock } from '../../ports/clock';
-import type { Problem } from '../../services/protection/featureStatus';
+import type { FeatureId, Problem } from '../../services/protection/featureStatus';
 import {
   closeInterruption,
   getDowntime,
@@ -66,16 +66,25 @@ export function logDowntime(heartbeat: Heartbeat): AppThunk<Promise<void>> {
   };
 }
 
-/** Opens an interruption for each new cause in `outages`, and logs those whose cause is gone. */
-export function trackOutages(outages: Problem[]): AppThunk {
+/**
+ * Opens an interruption for each new cause in `outages`, and logs those whose cause is gone. The
+ * faults of `loadingIds` are not known yet, so their interruptions stay open.
+ */
+export function trackOutages(outages: Problem[], loadingIds: FeatureId[]): AppThunk {
   return (dispatch, getState, { ports }) => {
     const now = getTimestamp(ports.clock);
     const { openInterruptions } = selectProtectionData(getState());
-    dispatch(openInterruptionsChanged(updateOpenInterruptions(openInterruptions, outages, now)));
-    for (const interruption of openInterruptions) {
-      if (!outages.some(({ cause }) => cause === interruption.cause)) {
-        dispatch(logInterruption(closeInterruption(interruption, now)));
-      }
+    const unconfirmed = openInterruptions.filter(
+      ({ cause }) => !outages.some((outage) => outage.cause === cause),
+    );
+    const pending = unconfirmed.filter(({ featureIds }) =>
+      featureIds.some((featureId) => loadingIds.includes(featureId)),
+    );
+    const ended = unconfirmed.filter((interruption) => !pending.includes(interruption));
+    const confirmed = updateOpenInterruptions(openInterruptions, outages, now);
+    dispatch(openInterruptionsChanged([...confirmed, ...pending]));
+    for (const interruption of ended) {
+      dispatch(logInterruption(closeInterruption(interruption, now)));
     }
   };
 }

@@ -14,7 +14,13 @@ import {
   changeSystemSetting,
   startWithEveryFeature,
 } from '../../support/protection';
-import { createTestDevice, restartApp, startApp, type TestApp } from '../../support/startApp';
+import {
+  createTestDevice,
+  launchApp,
+  restartApp,
+  startApp,
+  type TestApp,
+} from '../../support/startApp';
 import { startSmsApp } from '../../support/startSmsApp';
 
 interface AffectedIds {
@@ -49,7 +55,10 @@ const DEPENDENT_IDS: Record<PermissionKind, AffectedIds> = {
     stopped: ['batteryAlerts'],
     limited: [...ARMED_MODES, 'hardwareMonitor', 'appScan'],
   },
-  overlay: { stopped: ['appLock', 'uninstallGuard'], limited: [...ARMED_MODES] },
+  overlay: {
+    stopped: ['appLock', 'uninstallGuard'],
+    limited: [...ARMED_MODES, 'screenLockAttempts', 'smsCommands'],
+  },
   sms: { stopped: ['smsCommands', 'spamFilter'], limited: [] },
   usageAccess: { stopped: [], limited: ['hardwareMonitor'] },
 };
@@ -158,11 +167,18 @@ describe('with every feature on', () => {
     expect(listIdsInState(await restartApp(app), 'stopped')).toEqual(['smsCommands']);
   });
 
-  it('stops the spam filter when its log is unreadable', async () => {
-    app.device.keyValueStorage.entries.set('lapwing.spamLog', '{');
+  it.each([
+    ['smsCommands', 'sms'],
+    ['hardwareMonitor', 'hardware'],
+    ['appScan', 'scan'],
+    ['spamFilter', 'spamSettings'],
+    ['spamFilter', 'spamLog'],
+  ])('stops %s when the slice %s is unreadable', async (featureId, sliceName) => {
+    app.endProcess();
+    app.device.keyValueStorage.entries.set(`lapwing.${sliceName}`, '{');
 
-    expect(getProblems(await restartApp(app))).toMatchObject([
-      { cause: 'storageUnreadable', stoppedIds: ['spamFilter'] },
+    expect(getProblems(await launchApp(app.device))).toMatchObject([
+      { cause: 'storageUnreadable', stoppedIds: [featureId] },
     ]);
   });
 });
@@ -192,6 +208,13 @@ describe('a feature without a switch', () => {
 
     expect(getProblems(await restartApp(app))).toEqual([]);
   });
+});
+
+it('does not list a feature that was off when its slice became unreadable', async () => {
+  const app = await startApp();
+  app.device.keyValueStorage.entries.set('lapwing.sms', '{');
+
+  expect(getProblems(await restartApp(app))).toEqual([]);
 });
 
 describe('SMS commands', () => {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../src/constants/time';
 import { linkProtectionToggled } from '../../../src/store/links/linksSlice';
 import { selectInterruptionEvents } from '../../../src/store/protection/protectionSelectors';
 import { selectIsOutageConfirmed } from '../../../src/store/protection/protectionSlice';
-import { armAlarm, changePermission } from '../../support/protection';
+import { armAlarm, changePermission, changeSystemSetting } from '../../support/protection';
 import {
   createTestDevice,
   flushPromises,
@@ -11,6 +11,7 @@ import {
   startApp,
   type TestApp,
 } from '../../support/startApp';
+import { startSmsApp } from '../../support/startSmsApp';
 
 function getInterruptions({ store }: TestApp) {
   return selectInterruptionEvents(store.getState()).map(({ interruption }) => interruption);
@@ -57,6 +58,27 @@ describe('an interruption while the process runs', () => {
 
     expect(getInterruptions(restartedApp)).toMatchObject([
       { startMs, endMs: startMs + 2 * HOUR_MS },
+    ]);
+  });
+
+  it('is not ended by a restart that has yet to read the keystore', async () => {
+    const app = await startSmsApp();
+    app.device.keystore.entries.delete('smsPassphrase');
+    const interruptedApp = await restartApp(app);
+    await interruptedApp.advanceTime(HOUR_MS);
+
+    expect(getInterruptions(await restartApp(interruptedApp))).toEqual([]);
+  });
+
+  it('is ended by a restart that can read the keystore again', async () => {
+    const app = await startSmsApp();
+    await changeSystemSetting(app, () => (app.device.keystore.shouldFailReads = true));
+    await app.advanceTime(HOUR_MS);
+
+    app.device.keystore.shouldFailReads = false;
+
+    expect(getInterruptions(await restartApp(app))).toMatchObject([
+      { cause: 'passphraseUnavailable' },
     ]);
   });
 
