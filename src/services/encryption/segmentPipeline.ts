@@ -61,7 +61,16 @@ export async function writeSegment(sink: ByteSink, { bytes, tag }: SegmentOutput
   }
 }
 
-/** Writes the output of each segment to `sink`, in order, and stops at the first failure. */
+/** Keeps a rejection of `promise` from counting as unhandled before `promise` is awaited. */
+function deferRejection<Value>(promise: Promise<Value>): Promise<Value> {
+  promise.catch(() => undefined);
+  return promise;
+}
+
+/**
+ * Writes the output of each segment to `sink`, in order, and stops at the first failure. One read,
+ * the cipher and one write run at the same time.
+ */
 export async function pipeSegments(
   readSegment: () => Promise<Segment>,
   transformSegment: SegmentTransform,
@@ -69,35 +78,37 @@ export async function pipeSegments(
   { maxSizeBytes = Infinity, onProgress, signal }: StreamOptions,
 ): Promise<StreamResult> {
   const pendingOutputs: Promise<SegmentOutput | null>[] = [];
-  let hasReadLastSegment = false;
+  let pendingRead: Promise<Segment> | null = readSegment();
+  let pendingWrite = Promise.resolve();
   let sizeBytes = 0;
 
-  while (true) {
-    while (!hasReadLastSegment && pendingOutputs.length < MAX_PENDING_SEGMENT_COUNT) {
-      const segment = await readSegment();
-      const output = transformSegment(segment);
-      // A rejection is reported by the `await` below, unless an earlier segment ends the stream.
-      output.catch(() => undefined);
-      pendingOutputs.push(output);
-      hasReadLastSegment = segment.isLast;
-    }
+  try {
+    while (true) {
+      while (pendingRead !== null && pendingOutputs.length < MAX_PENDING_SEGMENT_COUNT) {
+        const segment: Segment = await pendingRead;
+        pendingOutputs.push(deferRejection(transformSegment(segment)));
+        pendingRead = segment.isLast ? null : deferRejection(readSegment());
+      }
 
-    const oldestOutput = pendingOutputs.shift();
-    if (oldestOutput === undefined) {
-      return { status: 'success', sizeBytes };
+      const output = await pendingOutputs.shift();
+      await pendingWrite;
+      if (output === undefined) {
+        return { status: 'success', sizeBytes };
+      }
+      if (signal?.aborted) {
+        return { status: 'cancelled' };
+      }
+      if (output === null) {
+        return { status: 'damaged' };
+      }
+      sizeBytes += output.bytes.length;
+      if (sizeBytes > maxSizeBytes) {
+        return { status: 'tooLarge' };
+      }
+      pendingWrite = deferRejection(writeSegment(sink, output).then(() => onProgress?.(sizeBytes)));
     }
-    const output = await oldestOutput;
-    if (signal?.aborted) {
-      return { status: 'cancelled' };
-    }
-    if (output === null) {
-      return { status: 'damaged' };
-    }
-    sizeBytes += output.bytes.length;
-    if (sizeBytes > maxSizeBytes) {
-      return { status: 'tooLarge' };
-    }
-    await writeSegment(sink, output);
-    onProgress?.(sizeBytes);
+  } finally {
+    // The caller closes the source and the sink next.
+    await Promise.allSettled([pendingRead, pendingWrite]);
   }
 }
