@@ -1,3 +1,5 @@
+import { getQuantile } from './getQuantile';
+
 const DEFAULT_ROUND_COUNT = 9;
 /** The Hermes command line has only a millisecond clock, so a round repeats for this long. */
 const MIN_ROUND_DURATION_MS = 100;
@@ -24,5 +26,5 @@ export function measureMedianDurationMs(
 ): number {
   measureRoundMs(operation);
   const durationsMs = new Float64Array(roundCount).map(() => measureRoundMs(operation));
-  return durationsMs.sort()[Math.floor(roundCount / 2)]!;
+  return getQuantile(durationsMs, 0.5);
 }

@@ -1,8 +1,9 @@
 export type Target = { atLeast: number } | { atMost: number };
 
 const LABEL_WIDTH = 60;
+const COLUMN_WIDTH = 12;
 
-function formatQuantity(value: number, unit: string): string {
+export function formatQuantity(value: number, unit: string): string {
   const rounded = Math.abs(value) >= 100 ? Math.round(value) : Number(value.toPrecision(3));
   return `${rounded} ${unit}`.trim();
 }
@@ -24,4 +25,9 @@ export function printFigure(label: string, value: number, unit: string, target?:
 /** Prints `count` as a percentage of `totalCount`; `target` is in percent. */
 export function printRate(label: string, count: number, totalCount: number, target?: Target): void {
   printFigure(`${label} (${count} of ${totalCount})`, (100 * count) / totalCount, '%', target);
+}
+
+export function printColumns(label: string, cells: string[]): void {
+  const columns = cells.map((cell) => cell.padStart(COLUMN_WIDTH));
+  console.log(`  ${label.padEnd(LABEL_WIDTH)}${columns.join('')}`);
 }
