@@ -3,7 +3,7 @@ import type { LinkObservation, LinkReadingScope, LinkSource } from '../../src/po
 import { createEmitter } from '../../src/utils/emitter';
 
 export const BROWSER_PACKAGE_NAME = 'com.android.chrome';
-export const MESSAGING_PACKAGE_NAME = 'com.whatsapp';
+const MESSAGING_PACKAGE_NAME = 'com.whatsapp';
 
 export class FakeLinkSource implements LinkSource {
   /** The apps that received Back. While Lapwing is in front, no app does. */

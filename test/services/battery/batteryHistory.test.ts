@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/constants/time';
 import { MIN_INTERVAL_MS } from '../../../src/services/battery/batteryHistory';
 import { listIntervals } from '../../../src/services/battery/drainIntervals';
 import { createDays, SIGNAL_START_MS, simulateUsage } from '../../fakes/batterySignals';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 const IDLE_HOUR = { hours: 1, percentPerHour: 1 };
 
@@ -17,13 +18,13 @@ it('stores one sample in 5 minutes at most', () => {
   expect(history.samples).toHaveLength(13);
 });
 
-it('stays below 512 KB at the highest sampling rate', () => {
+it('stays below the storage budget at the highest sampling rate', () => {
   const { history } = simulateUsage([
     { ...IDLE_HOUR, screenActivity: 'unobserved', temperatureCelsius: -10.5, capacityMah: 20_000 },
   ]);
   const samples = Array((7 * DAY_MS) / MIN_INTERVAL_MS + 1).fill(history.samples[1]);
 
-  expect(JSON.stringify({ ...history, samples }).length).toBeLessThan(512 * 1024);
+  expect(JSON.stringify({ ...history, samples }).length).toBeLessThan(STORAGE_BUDGET_BYTES.battery);
 });
 
 it.each([-365 * DAY_MS, -HOUR_MS, HOUR_MS, 365 * DAY_MS])(

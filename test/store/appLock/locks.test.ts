@@ -34,6 +34,7 @@ import {
   WRONG_PATTERN,
 } from '../../support/appLock';
 import { flushPromises, restartApp } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 function getEnforcedNames({ device }) {
   return device.windowMonitor.getStoredPolicy().lockedPackageNames;
@@ -141,11 +142,11 @@ describe('the stored locks', () => {
     return restartApp(app);
   }
 
-  it('stay below 512 KB at the limit', async () => {
+  it('stay below the storage budget at the limit', async () => {
     const { device } = await startAtLockLimit();
 
     const text = device.keyValueStorage.entries.get('lapwing.appLock');
-    expect(Buffer.byteLength(text)).toBeLessThan(512_000);
+    expect(Buffer.byteLength(text)).toBeLessThan(STORAGE_BUDGET_BYTES.appLock);
   });
 
   it.each([

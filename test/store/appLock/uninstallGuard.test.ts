@@ -27,6 +27,7 @@ import {
   WALLET,
 } from '../../support/appLock';
 import { flushPromises, restartApp } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 const REMOVAL_EVENT = { kind: 'protectedAppRemoved', label: 'Wallet' };
 
@@ -202,10 +203,10 @@ describe('a full list of protected apps', () => {
     expect(store.dispatch(protectApp(createOtherApp(NOTES)))).toBe('limitReached');
   });
 
-  it('is stored in less than 512 KB', async () => {
+  it('is stored in less than the storage budget', async () => {
     const { device } = await fillList();
 
     const text = device.keyValueStorage.entries.get('lapwing.uninstallGuard');
-    expect(Buffer.byteLength(text)).toBeLessThan(512_000);
+    expect(Buffer.byteLength(text)).toBeLessThan(STORAGE_BUDGET_BYTES.uninstallGuard);
   });
 });

@@ -2,6 +2,7 @@ import { EVENT_TYPES } from '../../../src/store/events/eventSchema';
 import { getEventCap } from '../../../src/store/events/eventsSlice';
 import { logEvent } from '../../../src/store/events/eventThunks';
 import { flushPromises, startApp } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 function logEvents(store, type, eventCount, title = 'Title') {
   for (let index = 0; index < eventCount; index += 1) {
@@ -19,14 +20,14 @@ describe('the event log', () => {
     expect(app.getEventDetails()).toContainEqual({ kind: 'alarmTriggered', mode: 'motion' });
   });
 
-  it('stays below 512 KB with every type over its cap', async () => {
+  it('stays below the storage budget with every type over its cap', async () => {
     const { device, store } = await startApp();
 
     EVENT_TYPES.forEach((type) => logEvents(store, type, getEventCap(type) + 50, 'क'.repeat(5000)));
     await flushPromises();
 
     const storedText = device.keyValueStorage.entries.get('lapwing.events');
-    expect(Buffer.byteLength(storedText)).toBeLessThan(512 * 1024);
+    expect(Buffer.byteLength(storedText)).toBeLessThan(STORAGE_BUDGET_BYTES.events);
   });
 
   it('truncates long text between code points', async () => {

@@ -22,6 +22,7 @@ import {
 } from '../../../src/store/hardware/hardwareSlice';
 import { rootReducer } from '../../../src/store/rootReducer';
 import { launchApp, restartApp, startApp } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 describe('the switch', () => {
   it('records nothing on a fresh install', async () => {
@@ -127,7 +128,7 @@ describe('the monitored time', () => {
   });
 });
 
-it('stores less than 512 KB at its caps', () => {
+it('stores less than the storage budget at its caps', () => {
   const packageName = 'a'.repeat(255);
   const timeMs = Date.UTC(2027, 0, 8);
   const use = { sensor: 'microphone', occurredAtMs: timeMs, packageName, appState: 'background' };
@@ -141,5 +142,7 @@ it('stores less than 512 KB at its caps', () => {
     }),
   );
 
-  expect(hardwareFeature.persistedSlices[0].serializeState(state).length).toBeLessThan(512_000);
+  expect(hardwareFeature.persistedSlices[0].serializeState(state).length).toBeLessThan(
+    STORAGE_BUDGET_BYTES.hardware,
+  );
 });

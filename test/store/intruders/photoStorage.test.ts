@@ -19,6 +19,7 @@ import { createCredential } from '../../../src/store/session/credentialThunks';
 import { loadRecoveryCode, recoverWithCode } from '../../../src/store/session/recoveryThunks';
 import { FAKE_JPEG_BYTES } from '../../fakes/fakeSelfieCamera';
 import { flushPromises, restartApp, startApp, TEST_PIN } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 const CREDENTIAL = { method: 'pin', secret: TEST_PIN };
 
@@ -259,12 +260,14 @@ describe('the cap on photos', () => {
     expect(getMissedReasons(app)).toEqual(['galleryFull']);
   });
 
-  it('keeps the stored slice below 512 KB', async () => {
+  it('keeps the stored slice below the storage budget', async () => {
     const { device, store } = await startWithPhotoCount(MAX_PHOTO_COUNT);
 
     store.dispatch(galleryClosed());
     await flushPromises();
 
-    expect(device.keyValueStorage.entries.get('lapwing.intruders').length).toBeLessThan(512_000);
+    expect(device.keyValueStorage.entries.get('lapwing.intruders').length).toBeLessThan(
+      STORAGE_BUDGET_BYTES.intruders,
+    );
   });
 });

@@ -10,8 +10,7 @@ import {
 import { allowDomain, checkUrl } from '../../../src/store/links/linkThunks';
 import { FAKE_THREATS } from '../../fakes/fakeSignatures';
 import { createTestDevice, launchApp, restartApp } from '../../support/startApp';
-
-const MAX_KEY_SIZE_BYTES = 512 * 1024;
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 async function launchWithFullAllowlist() {
   const app = await launchApp();
@@ -63,15 +62,15 @@ it('refuses a site when the allowlist is full', async () => {
   expect(store.dispatch(allowDomain('example.com'))).toBe('full');
 });
 
-it('keeps a full allowlist within the storage cap', async () => {
+it('keeps a full allowlist within the storage budget', async () => {
   const { store } = await launchWithFullAllowlist();
 
   const storedText = JSON.stringify(selectLinkSettings(store.getState()));
 
-  expect(Buffer.byteLength(storedText)).toBeLessThan(MAX_KEY_SIZE_BYTES);
+  expect(Buffer.byteLength(storedText)).toBeLessThan(STORAGE_BUDGET_BYTES.linkSettings);
 });
 
-it('keeps 100,000 blocked links within the storage cap', () => {
+it('keeps 100,000 blocked links within the storage budget', () => {
   const action = linkBlocked({
     id: crypto.randomUUID(),
     threat: {
@@ -93,5 +92,7 @@ it('keeps 100,000 blocked links within the storage cap', () => {
   }
 
   expect(state.blocks).toHaveLength(MAX_LINK_BLOCK_COUNT);
-  expect(Buffer.byteLength(JSON.stringify(state.blocks))).toBeLessThan(MAX_KEY_SIZE_BYTES);
+  expect(Buffer.byteLength(JSON.stringify(state.blocks))).toBeLessThan(
+    STORAGE_BUDGET_BYTES.linkBlocks,
+  );
 });

@@ -29,6 +29,7 @@ import {
   STORE_APP,
 } from '../../support/scanSetup';
 import { createTestDevice, flushPromises, restartApp, startApp } from '../../support/startApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 const OPEN_NETWORK = createWifiConnection({ bssid: '02:00:5e:10:00:99', reportedSecurity: 'open' });
 
@@ -291,8 +292,10 @@ describe('with 3,000 apps and the most known networks', () => {
     return { app, storedText: app.device.keyValueStorage.entries.get('lapwing.scan') };
   }
 
-  it('stores less than 512 KB', async () => {
-    expect(Buffer.byteLength((await scanLargestRecord()).storedText)).toBeLessThan(512_000);
+  it('stores less than the storage budget', async () => {
+    expect(Buffer.byteLength((await scanLargestRecord()).storedText)).toBeLessThan(
+      STORAGE_BUDGET_BYTES.scan,
+    );
   });
 
   it('stores the dangerous app', async () => {

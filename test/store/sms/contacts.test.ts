@@ -5,6 +5,7 @@ import { selectTrustedContacts } from '../../../src/store/sms/smsSelectors';
 import { contactDeleted } from '../../../src/store/sms/smsSlice';
 import { restartApp } from '../../support/startApp';
 import { getReplies, receiveSms, startSmsApp, TRUSTED_NUMBER } from '../../support/startSmsApp';
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 function getFirstContact({ store }) {
   return selectTrustedContacts(store.getState())[0];
@@ -136,7 +137,7 @@ it('ignores commands from a deleted contact', async () => {
   expect(getReplies(app)).toEqual([]);
 });
 
-it('stores less than 512 KB with every contact locked out', async () => {
+it('stores less than the storage budget with every contact locked out', async () => {
   const app = await startSmsApp();
 
   for (let index = 1; index < MAX_CONTACT_COUNT; index += 1) {
@@ -148,5 +149,5 @@ it('stores less than 512 KB with every contact locked out', async () => {
   }
 
   const storedText = app.device.keyValueStorage.entries.get('lapwing.sms');
-  expect(Buffer.byteLength(storedText)).toBeLessThan(512 * 1024);
+  expect(Buffer.byteLength(storedText)).toBeLessThan(STORAGE_BUDGET_BYTES.sms);
 });

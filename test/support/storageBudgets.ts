@@ -1,0 +1,21 @@
+/** The most that each slice may store. A slice that can grow has a test that fills it to its caps. */
+export const STORAGE_BUDGET_BYTES = {
+  alarmConfigs: 10_000,
+  alarms: 1000,
+  appLock: 260_000,
+  battery: 330_000,
+  courses: 5000,
+  events: 300_000,
+  hardware: 512_000,
+  intruders: 10_000,
+  linkBlocks: 480_000,
+  linkSettings: 310_000,
+  protection: 10_000,
+  scan: 512_000,
+  settings: 1000,
+  sms: 15_000,
+  spamLog: 512_000,
+  spamSettings: 360_000,
+  uninstallGuard: 50_000,
+  vault: 1000,
+};
