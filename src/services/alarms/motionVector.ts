@@ -1,3 +1,5 @@
+import { getMedian } from '../../utils/getMedian';
+
 export interface Vector {
   x: number;
   y: number;
@@ -10,11 +12,8 @@ export function getDistance(first: Vector, second: Vector): number {
 
 /** The median of each axis, which ignores a bump. Returns null when `vectors` is empty. */
 export function getMedianVector(vectors: readonly Vector[]): Vector | null {
-  if (vectors.length === 0) {
-    return null;
-  }
-  const middleIndex = Math.floor(vectors.length / 2);
-  const getMedian = (axis: keyof Vector): number =>
-    Float64Array.from(vectors, (vector) => vector[axis]).sort()[middleIndex]!;
-  return { x: getMedian('x'), y: getMedian('y'), z: getMedian('z') };
+  const x = getMedian(vectors.map((vector) => vector.x));
+  const y = getMedian(vectors.map((vector) => vector.y));
+  const z = getMedian(vectors.map((vector) => vector.z));
+  return x === null || y === null || z === null ? null : { x, y, z };
 }

@@ -9,7 +9,7 @@ import {
 import { SECOND_MS } from '../../constants/time';
 import type { AppWindow, WindowAccess } from '../../ports/windowMonitor';
 
-export const GRANT_TIMEOUT_MS = 30 * SECOND_MS;
+const GRANT_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** How long the launcher, and the windows that stay beside it, can take to replace a prompt. */
 const LAUNCHER_TRANSITION_MS = 2 * SECOND_MS;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MIN_PATTERN_LENGTH, serializePattern, type Pattern } from './pattern';
 import type { CorePorts } from '../../ports/corePorts';
-import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 import { createHashParameters, hashParametersSchema, hashSecret } from '../credential/secretHash';
 
 type PatternPorts = Pick<CorePorts, 'cryptography' | 'keystore'>;
@@ -38,12 +38,11 @@ export async function writePatternRecord(
 }
 
 /** Resolves to null when the keystore has lost the record. Rejects when it does not answer. */
-export async function readPatternRecord(
+export function readPatternRecord(
   { keystore }: PatternPorts,
   patternId: string,
 ): Promise<PatternRecord | null> {
-  const text = await keystore.getEntry(getEntryName(patternId));
-  return text === null ? null : parseJson(text, recordSchema);
+  return readJsonEntry(keystore, getEntryName(patternId), recordSchema);
 }
 
 export function deletePatternRecord({ keystore }: PatternPorts, patternId: string): Promise<void> {

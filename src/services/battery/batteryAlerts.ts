@@ -16,7 +16,7 @@ import {
 import { hasOverlap } from './drainIntervals';
 import type { BatteryReading } from '../../ports/batterySource';
 
-export const MAX_TEMPERATURE_CELSIUS = 45;
+const MAX_TEMPERATURE_CELSIUS = 45;
 
 /** The hysteresis keeps a temperature that oscillates around the limit to one alert. */
 const RECOVERY_TEMPERATURE_CELSIUS = 42;

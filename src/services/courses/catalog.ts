@@ -1,5 +1,5 @@
 /** Each lesson id names one markdown file in every language directory of assets/courses. */
-export const LESSON_IDS_BY_COURSE = {
+const LESSON_IDS_BY_COURSE = {
   scams: ['scam-texts', 'reading-links', 'after-a-scam'],
   passwords: ['strong-passwords', 'two-step-sign-in', 'account-recovery'],
   theft: ['before-theft', 'theft-in-public', 'after-theft'],

@@ -4,7 +4,7 @@ import { CREDENTIAL_METHODS, isValidCredential, type Credential } from './creden
 import { sealBytes, sealedBytesSchema, unsealBytes } from './sealedBytes';
 import { createHashParameters, hashParametersSchema, hashSecret } from './secretHash';
 import type { Ports } from '../../ports';
-import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 
 const ENTRY_NAME = 'credential';
 
@@ -21,11 +21,8 @@ export type CredentialRecord = z.infer<typeof credentialRecordSchema>;
 type SlotPorts = Pick<Ports, 'cryptography' | 'keystore'>;
 
 /** Resolves to null when the keystore has no usable record; rejects when it cannot be read. */
-export async function readCredentialRecord({
-  keystore,
-}: SlotPorts): Promise<CredentialRecord | null> {
-  const text = await keystore.getEntry(ENTRY_NAME);
-  return text === null ? null : parseJson(text, credentialRecordSchema);
+export function readCredentialRecord({ keystore }: SlotPorts): Promise<CredentialRecord | null> {
+  return readJsonEntry(keystore, ENTRY_NAME, credentialRecordSchema);
 }
 
 /** Sets or changes the credential in one write, so that exactly one credential works at any time. */

@@ -2,13 +2,12 @@ import { z } from 'zod';
 
 import { MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { MonotonicTime } from '../../ports/clock';
+import { getElapsedMs, monotonicTimeSchema } from '../time/timestamp';
 
 const FIRST_DELAYED_FAILURE = 5;
 const LOCKOUT_STEPS_MS = [30 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 const LONGEST_LOCKOUT_MS = 15 * MINUTE_MS;
 const LONGEST_ALARM_LOCKOUT_MS = 30 * SECOND_MS;
-
-export const monotonicTimeSchema = z.object({ bootCount: z.number(), elapsedMs: z.number() });
 
 /** Consecutive failures on one counter. */
 export const failureRecordSchema = z.object({
@@ -17,12 +16,6 @@ export const failureRecordSchema = z.object({
 });
 
 export type FailureRecord = z.infer<typeof failureRecordSchema>;
-
-/** Returns the time that has certainly passed since `start`: after a reboot, the uptime. */
-export function getElapsedMs(start: MonotonicTime, now: MonotonicTime): number {
-  const isSameBoot = start.bootCount === now.bootCount && start.elapsedMs <= now.elapsedMs;
-  return isSameBoot ? now.elapsedMs - start.elapsedMs : now.elapsedMs;
-}
 
 /** Returns how long the next attempt must wait; 0 when it is allowed now. */
 export function getRemainingLockoutMs(

@@ -1,7 +1,7 @@
 import { base32crockford } from '@scure/base';
 
 export const RECOVERY_CODE_SIZE_BYTES = 16;
-export const RECOVERY_CODE_LENGTH = 26;
+const RECOVERY_CODE_LENGTH = 26;
 
 /** Formats a code as 26 Crockford base32 characters, in four groups of 4 and two of 5. */
 export function formatRecoveryCode(code: Uint8Array): string {

@@ -17,7 +17,7 @@ import { parseJson } from '../../utils/parseJson';
 export const RECOVERY_SLOT_PATH = `${DIRECTORIES.keys}/recovery.json`;
 const HKDF_INFO = 'lapwing recovery slot';
 
-export const recoverySlotSchema = z.object({
+const recoverySlotSchema = z.object({
   version: z.literal(1),
   salt: z.base64(),
   /** `masterKey` under the key derived from the code. */

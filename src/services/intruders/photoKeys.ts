@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { DIRECTORIES } from '../../constants/directories';
 import type { Ports } from '../../ports';
 import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 import {
   KEY_SIZE_BYTES,
   sealBytes,
@@ -31,8 +32,7 @@ export interface PhotoKey {
 }
 
 async function readCurrentKey({ keystore }: KeyPorts): Promise<PhotoKey | null> {
-  const text = await keystore.getEntry(ENTRY_NAME);
-  const entry = text === null ? null : parseJson(text, entrySchema);
+  const entry = await readJsonEntry(keystore, ENTRY_NAME, entrySchema);
   return entry && { id: entry.id, key: base64.decode(entry.key) };
 }
 

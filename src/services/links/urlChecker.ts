@@ -8,7 +8,7 @@ import type { SignatureList } from '../../ports/signatures';
 import { findListedDomain } from '../signatures/domainLookup';
 import { createUrlPatternMatcher } from '../signatures/urlPatterns';
 
-export const MAX_REDIRECT_COUNT = 3;
+const MAX_REDIRECT_COUNT = 3;
 
 interface UrlCheckerOptions {
   signatureList: SignatureList;

@@ -17,7 +17,7 @@ export const FEATURE_IDS = [
 
 export type FeatureId = (typeof FEATURE_IDS)[number];
 
-export const PERMISSION_CAUSES = [
+const PERMISSION_CAUSES = [
   'accessibility',
   'deviceAdmin',
   'overlay',

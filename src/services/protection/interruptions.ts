@@ -3,20 +3,15 @@ import { z } from 'zod';
 import { CAUSES, FEATURE_IDS, type Problem } from './featureStatus';
 import { MINUTE_MS } from '../../constants/time';
 import { EXIT_REASONS, type ProcessExit } from '../../ports/backgroundPolicy';
+import { getDurationMs, timestampSchema, type Timestamp } from '../time/timestamp';
 
 /** Android can take this long to start the services after a reboot or an update. */
 export const MIN_INTERRUPTION_MS = MINUTE_MS;
 
 /** `notRunning`: the process ended, and the system kept no record of the reason. */
-export const DOWNTIME_CAUSES = [...EXIT_REASONS, 'deviceRestarted', 'notRunning'] as const;
+const DOWNTIME_CAUSES = [...EXIT_REASONS, 'deviceRestarted', 'notRunning'] as const;
 
 const featureIdsSchema = z.array(z.enum(FEATURE_IDS));
-
-const timestampSchema = z.object({
-  wallTimeMs: z.number(),
-  bootCount: z.number(),
-  elapsedMs: z.number(),
-});
 
 export const heartbeatSchema = z.object({
   recordedAt: timestampSchema,
@@ -39,17 +34,9 @@ export const interruptionSchema = z.object({
   isStartEstimated: z.boolean(),
 });
 
-export type Timestamp = z.infer<typeof timestampSchema>;
 export type Heartbeat = z.infer<typeof heartbeatSchema>;
 export type OpenInterruption = z.infer<typeof openInterruptionSchema>;
 export type Interruption = z.infer<typeof interruptionSchema>;
-
-/** The wall clock can be changed, so it counts only across a reboot. */
-function getDurationMs(start: Timestamp, end: Timestamp): number {
-  return start.bootCount === end.bootCount
-    ? end.elapsedMs - start.elapsedMs
-    : Math.max(end.wallTimeMs - start.wallTimeMs, end.elapsedMs);
-}
 
 /** Returns one open interruption for each of `problems`. One that continues keeps its start. */
 export function updateOpenInterruptions(

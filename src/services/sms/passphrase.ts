@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { normalizeTypedText } from './typedText';
 import type { Keystore } from '../../ports/keystore';
-import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 
 export const MIN_PASSPHRASE_LENGTH = 6;
 export const MAX_PASSPHRASE_LENGTH = 20;
@@ -40,8 +40,8 @@ export function isSamePassphrase(left: string, right: string): boolean {
 
 /** Resolves to null when the keystore has no usable entry, and rejects when the read fails. */
 export async function readPassphrase(keystore: Keystore): Promise<string | null> {
-  const text = await keystore.getEntry(ENTRY_NAME);
-  return text === null ? null : (parseJson(text, entrySchema)?.passphrase ?? null);
+  const entry = await readJsonEntry(keystore, ENTRY_NAME, entrySchema);
+  return entry?.passphrase ?? null;
 }
 
 export function writePassphrase(keystore: Keystore, text: string): Promise<void> {

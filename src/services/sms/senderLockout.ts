@@ -1,37 +1,25 @@
-import { z } from 'zod';
-
 import { HOUR_MS } from '../../constants/time';
 import type { Clock } from '../../ports/clock';
-import { getElapsedMs, monotonicTimeSchema } from '../credential/lockout';
+import { getDurationMs, getTimestamp, type Timestamp } from '../time/timestamp';
 
 const MAX_FAILURE_COUNT = 5;
 const FAILURE_WINDOW_MS = HOUR_MS;
 const LOCKOUT_DURATION_MS = HOUR_MS;
 
-export const failureTimeSchema = monotonicTimeSchema.extend({ wallTimeMs: z.number() });
-
-/** When a wrong passphrase arrived. */
-export type FailureTime = z.infer<typeof failureTimeSchema>;
-
-function getAgeMs(failure: FailureTime, clock: Clock): number {
-  const now = clock.getMonotonicTime();
-  const elapsedMs = getElapsedMs(failure, now);
-  // With uptime alone, every reboot would revive a lockout that ended long ago.
-  return failure.bootCount === now.bootCount
-    ? elapsedMs
-    : Math.max(elapsedMs, clock.getWallTimeMs() - failure.wallTimeMs);
+function getAgeMs(failure: Timestamp, clock: Clock): number {
+  return getDurationMs(failure, getTimestamp(clock));
 }
 
 /** Returns the failures of the last hour, oldest first, with one added for the current time. */
-export function addFailure(failures: readonly FailureTime[], clock: Clock): FailureTime[] {
+export function addFailure(failures: readonly Timestamp[], clock: Clock): Timestamp[] {
   return [
     ...failures.filter((failure) => getAgeMs(failure, clock) < FAILURE_WINDOW_MS),
-    { ...clock.getMonotonicTime(), wallTimeMs: clock.getWallTimeMs() },
+    getTimestamp(clock),
   ];
 }
 
 /** Returns how long the sender of `failures` is still ignored; 0 when it is not. */
-export function getSenderLockoutMs(failures: readonly FailureTime[], clock: Clock): number {
+export function getSenderLockoutMs(failures: readonly Timestamp[], clock: Clock): number {
   const lastFailure = failures.at(-1);
   if (lastFailure === undefined || failures.length < MAX_FAILURE_COUNT) {
     return 0;

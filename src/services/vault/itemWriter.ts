@@ -14,7 +14,7 @@ import { type FileRole, getEncryptedSizeBytes } from '../encryption/fileFormat';
 import type { ByteSink } from '../encryption/segmentPipeline';
 
 /** Left free for thumbnails, the index and the app's other data. */
-export const RESERVED_SPACE_BYTES = 16 * 1024 * 1024;
+const RESERVED_SPACE_BYTES = 16 * 1024 * 1024;
 
 export interface ItemDraft {
   /** Its `sizeBytes` is an estimate. */

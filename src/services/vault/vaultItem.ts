@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { normalizeSearchText } from '../../utils/normalizeSearchText';
+
 export const MAX_FILE_SIZE_BYTES = 2 ** 31;
 export const UNKNOWN_MIME_TYPE = 'application/octet-stream';
 export const ITEM_KINDS = ['photo', 'video', 'document'] as const;
@@ -78,24 +80,16 @@ export function countItemsWithoutBackup({ items, lastBackup }: VaultIndex): numb
   return items.filter((item) => !backedUpIds.has(item.id)).length;
 }
 
-/** Ignores case, Latin accents and Unicode composition. */
-function normalizeForSearch(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 /** Returns the items of `kind` whose name contains every word of `query`. */
 export function filterItems(
   items: readonly VaultItem[],
   kind: ItemKind | 'all',
   query: string,
 ): VaultItem[] {
-  const words = normalizeForSearch(query).split(/\s+/).filter(Boolean);
+  const words = query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
   return items.filter(
     (item) =>
       (kind === 'all' || item.kind === kind) &&
-      words.every((word) => normalizeForSearch(item.name).includes(word)),
+      words.every((word) => normalizeSearchText(item.name).includes(word)),
   );
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { selectStoredAlarms } from './alarmSelectors';
 import { alarmsRestored, storedAlarmsSchema } from './alarmsSlice';
 import { ALARM_MODES } from '../../services/alarms/alarmModes';
-import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { writeKeystoreEntry } from '../persistence/keystoreThunks';
 import type { ListenerContext } from '../types';
@@ -30,8 +30,9 @@ export async function startAlarmReplication({
   ports,
   watchState,
 }: ListenerContext): Promise<void> {
-  const text = await ports.keystore.getEntry(REPLICA_ENTRY_NAME).catch(() => null);
-  const replica = text === null ? null : parseJson(text, replicaSchema);
+  const replica = await readJsonEntry(ports.keystore, REPLICA_ENTRY_NAME, replicaSchema).catch(
+    () => null,
+  );
   if (replica !== null) {
     dispatch(alarmsRestored(replica.data));
   }

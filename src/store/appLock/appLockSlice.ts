@@ -8,7 +8,7 @@ import type { LockTarget } from '../../services/appLock/lockTargets';
 export const MAX_LOCKED_APP_COUNT = 500;
 
 /** `pin` is the app credential, which may be a password. */
-export const LOCK_METHODS = ['pin', 'pattern', 'biometric'] as const;
+const LOCK_METHODS = ['pin', 'pattern', 'biometric'] as const;
 
 export type LockMethod = (typeof LOCK_METHODS)[number];
 

@@ -1,6 +1,8 @@
 import { createAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { truncateText } from '../../utils/truncateText';
+
 /** With the caps on both lists, this keeps each stored slice below 512 KB. */
 const MAX_LABEL_LENGTH = 64;
 
@@ -10,7 +12,7 @@ export const appReferenceSchema = z.object({ packageName: z.string(), label: z.s
 export type AppReference = z.infer<typeof appReferenceSchema>;
 
 export function createAppReference({ packageName, label }: AppReference): AppReference {
-  return { packageName, label: [...label].slice(0, MAX_LABEL_LENGTH).join('') };
+  return { packageName, label: truncateText(label, MAX_LABEL_LENGTH) };
 }
 
 /** The payload lists every installed app. */

@@ -11,7 +11,7 @@ import {
   type AttemptTrigger,
 } from './attemptsSlice';
 import { failureRecordSchema, getRemainingLockoutMs } from '../../services/credential/lockout';
-import { parseJson } from '../../utils/parseJson';
+import { readJsonEntry } from '../../utils/readJsonEntry';
 import { selectIsAlarmSounding } from '../alarms/alarmSelectors';
 import { writeKeystoreEntry } from '../persistence/keystoreThunks';
 import type { AppThunk } from '../types';
@@ -33,8 +33,7 @@ export function loadFailures(): AppThunk<Promise<void>> {
       return;
     }
     try {
-      const text = await ports.keystore.getEntry(ENTRY_NAME);
-      const entry = text === null ? null : parseJson(text, entrySchema);
+      const entry = await readJsonEntry(ports.keystore, ENTRY_NAME, entrySchema);
       dispatch(failuresLoaded(entry?.records ?? {}));
     } catch {
       // Counting continues in memory.

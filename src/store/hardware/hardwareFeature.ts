@@ -14,6 +14,7 @@ import {
 } from './hardwareSlice';
 import { HOUR_MS } from '../../constants/time';
 import type { Unsubscribe } from '../../ports/subscription';
+import { scheduleRepeatingTask } from '../../utils/scheduleRepeatingTask';
 import { selectIsOwnerAway } from '../app/appSlice';
 import { guardDemandChanged, SERVICE_START_TIMEOUT_MS } from '../guard/guardSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
@@ -23,16 +24,12 @@ import type { ListenerContext, StoreFeature } from '../types';
 const CHECKPOINT_INTERVAL_MS = HOUR_MS;
 
 function startPeriod({ dispatch, ports: { clock, scheduler } }: ListenerContext): Unsubscribe {
-  let cancelCheckpoint = scheduler.scheduleTask(CHECKPOINT_INTERVAL_MS, saveCheckpoint);
-
-  function saveCheckpoint(): void {
-    cancelCheckpoint = scheduler.scheduleTask(CHECKPOINT_INTERVAL_MS, saveCheckpoint);
-    dispatch(windowAdvanced(clock.getWallTimeMs()));
-  }
-
+  const cancelCheckpoints = scheduleRepeatingTask(scheduler, CHECKPOINT_INTERVAL_MS, () =>
+    dispatch(windowAdvanced(clock.getWallTimeMs())),
+  );
   dispatch(periodStarted(clock.getWallTimeMs()));
   return () => {
-    cancelCheckpoint();
+    cancelCheckpoints();
     dispatch(periodEnded(clock.getWallTimeMs()));
   };
 }

@@ -5,7 +5,6 @@ import {
   openInterruptionsChanged,
   selectProtectionData,
 } from './protectionSlice';
-import type { Clock } from '../../ports/clock';
 import type { FeatureId, Problem } from '../../services/protection/featureStatus';
 import {
   closeInterruption,
@@ -14,16 +13,12 @@ import {
   updateOpenInterruptions,
   type Heartbeat,
   type Interruption,
-  type Timestamp,
 } from '../../services/protection/interruptions';
+import { getTimestamp } from '../../services/time/timestamp';
 import { checkAlarmStream } from '../alarms/armingThunks';
 import { logEvent } from '../events/eventThunks';
 import { refreshPermissions } from '../permissions/permissionThunks';
 import type { AppThunk } from '../types';
-
-function getTimestamp(clock: Clock): Timestamp {
-  return { wallTimeMs: clock.getWallTimeMs(), ...clock.getMonotonicTime() };
-}
 
 export function checkBackgroundRestriction(): AppThunk {
   return (dispatch, _getState, { ports: { backgroundPolicy } }) => {

@@ -7,7 +7,7 @@ import { selectIsOwnerAway } from '../app/appSlice';
 import { loadFailures } from '../attempts/attemptThunks';
 import type { ListenerContext, StoreFeature } from '../types';
 
-export const RELOCK_DELAY_MS = 30 * SECOND_MS;
+const RELOCK_DELAY_MS = 30 * SECOND_MS;
 
 function startRelockTimer({ dispatch, ports: { clock, scheduler } }: ListenerContext): Unsubscribe {
   const dueAtMs = clock.getMonotonicTime().elapsedMs + RELOCK_DELAY_MS;

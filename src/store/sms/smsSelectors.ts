@@ -1,11 +1,11 @@
 import type { PassphraseEntryStatus, StoredSms } from './smsSlice';
-import type { FailureTime } from '../../services/sms/senderLockout';
 import type { TrustedContact } from '../../services/sms/trustedContact';
+import type { Timestamp } from '../../services/time/timestamp';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import type { SliceStatus } from '../persistence/persistenceSlice';
 import type { RootState } from '../types';
 
-const NO_FAILURES: readonly FailureTime[] = [];
+const NO_FAILURES: readonly Timestamp[] = [];
 
 /** `absent`: the owner has never set one. */
 export type PassphraseStatus = PassphraseEntryStatus | 'lost';
@@ -23,7 +23,7 @@ export function selectContactStorageStatus(state: RootState): SliceStatus | unde
   return state.persistence.sms;
 }
 
-export function selectContactFailures(state: RootState, contactId: string): readonly FailureTime[] {
+export function selectContactFailures(state: RootState, contactId: string): readonly Timestamp[] {
   return state.sms.failuresByContactId[contactId] ?? NO_FAILURES;
 }
 

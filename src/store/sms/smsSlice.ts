@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { failureTimeSchema, type FailureTime } from '../../services/sms/senderLockout';
 import { trustedContactSchema, type TrustedContact } from '../../services/sms/trustedContact';
+import { timestampSchema, type Timestamp } from '../../services/time/timestamp';
 
 export const storedSmsSchema = z.object({
   contacts: trustedContactSchema.array(),
-  failuresByContactId: z.record(z.string(), failureTimeSchema.array()),
+  failuresByContactId: z.record(z.string(), timestampSchema.array()),
   /** Distinguishes a passphrase that the keystore lost from one that was never set. */
   wasPassphraseSet: z.boolean(),
 });
@@ -67,7 +67,7 @@ export const smsSlice = createSlice({
         contact.testedAtMs = action.payload.acceptedAtMs;
       }
     },
-    commandRejected(state, action: PayloadAction<{ contactId: string; failures: FailureTime[] }>) {
+    commandRejected(state, action: PayloadAction<{ contactId: string; failures: Timestamp[] }>) {
       state.failuresByContactId[action.payload.contactId] = action.payload.failures;
     },
     passphraseEntryRead(state, action: PayloadAction<PassphraseEntryStatus>) {

@@ -17,7 +17,7 @@ import type { AppThunk } from '../types';
 
 type TransferResult = Omit<TransferReport, 'kind'> & { backup?: BackupRecord };
 
-export const EMPTY_RESULT: BatchResult = { completedCount: 0, failures: [], isCancelled: false };
+const EMPTY_RESULT: BatchResult = { completedCount: 0, failures: [], isCancelled: false };
 
 function describeError(error: unknown): TransferResult {
   const reason = getFailureReason(error);

@@ -1,5 +1,6 @@
 import type { Scheduler } from '../../../ports/scheduler';
 import type { Subscribe, Unsubscribe } from '../../../ports/subscription';
+import { scheduleRepeatingTask } from '../../../utils/scheduleRepeatingTask';
 
 const CHECK_INTERVAL_MS = 2500;
 
@@ -19,7 +20,7 @@ export function subscribeWithWatchdog<Batch>({
 }: WatchdogOptions<Batch>): Unsubscribe {
   let hasDelivered = false;
   let unsubscribe = subscribe(handleBatch);
-  let cancelCheck = scheduler.scheduleTask(CHECK_INTERVAL_MS, checkDelivery);
+  const cancelChecks = scheduleRepeatingTask(scheduler, CHECK_INTERVAL_MS, checkDelivery);
 
   function handleBatch(batch: Batch): void {
     hasDelivered = true;
@@ -29,7 +30,6 @@ export function subscribeWithWatchdog<Batch>({
   function checkDelivery(): void {
     const isStalled = !hasDelivered;
     hasDelivered = false;
-    cancelCheck = scheduler.scheduleTask(CHECK_INTERVAL_MS, checkDelivery);
     if (isStalled) {
       unsubscribe();
       unsubscribe = subscribe(handleBatch);
@@ -38,7 +38,7 @@ export function subscribeWithWatchdog<Batch>({
   }
 
   return () => {
-    cancelCheck();
+    cancelChecks();
     unsubscribe();
   };
 }
