@@ -23,7 +23,7 @@ export const alarms: Translation<typeof english> = {
     pocket: {
       name: 'पॉकेट अलार्म',
       shortName: 'पॉकेट',
-      summary: 'जेब से निकलते ही बजेगा',
+      summary: 'निकालने पर बजेगा',
       headline: 'यह फ़ोन निकाला गया है',
       cause: 'फ़ोन जेब से निकला',
     },

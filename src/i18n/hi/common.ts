@@ -21,7 +21,7 @@ export const common: Translation<typeof english> = {
   on: 'चालू',
   save: 'सेव करें',
   showText: 'टेक्स्ट दिखाएँ',
-  stepOfCount: '{{stepCount}} में से {{stepNumber}}',
+  stepOfCount: '{{stepNumber}}/{{stepCount}}',
   today: 'आज',
   tryAgain: 'फिर कोशिश करें',
   yesterday: 'कल',

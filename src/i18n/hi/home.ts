@@ -7,7 +7,7 @@ export const home: Translation<typeof english> = {
   scanNow: 'अभी स्कैन करें',
   score: {
     label: 'सुरक्षा स्कोर 100 में से {{value}}',
-    outOf: '100 में से',
+    outOf: '/100',
     ratings: {
       notScanned: 'स्कैन बाकी है',
       safe: 'अच्छी सुरक्षा',
@@ -16,7 +16,7 @@ export const home: Translation<typeof english> = {
     },
     runFirstScan: 'पहला स्कैन चलाएँ',
     runFirstScanHint: 'स्कोर में वही गिना जाता है जो जाँचा गया हो।',
-    nothingToFix: 'कुछ ठीक करना बाकी नहीं',
+    nothingToFix: 'कोई कमी नहीं मिली',
     nothingToFixHint: 'पिछले स्कैन में स्कोर घटाने वाला कुछ नहीं मिला।',
     thingsToFix_one: '{{count}} चीज़ ठीक करें',
     thingsToFix_other: '{{count}} चीज़ें ठीक करें',

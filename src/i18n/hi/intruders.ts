@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const intruders: Translation<typeof english> = {
   title: 'घुसपैठिए',
-  summary: 'गलत कोशिशों पर ली गई फ़ोटो',
+  summary: 'गलत कोशिशों पर फ़ोटो',
   photoCount_one: '{{count}} फ़ोटो, एन्क्रिप्टेड',
   photoCount_other: '{{count}} फ़ोटो, एन्क्रिप्टेड',
   newBadge: 'नई',
@@ -63,7 +63,7 @@ export const intruders: Translation<typeof english> = {
     },
   },
   viewer: {
-    position: '{{itemCount}} में से {{itemNumber}}',
+    position: '{{itemNumber}}/{{itemCount}}',
     previous: 'पिछला',
     next: 'अगला',
     zoomIn: 'ज़ूम इन करें',

@@ -52,7 +52,7 @@ export const links: Translation<typeof english> = {
       invalid: 'यह वेब पता नहीं है। example.com जैसा पता डालें।',
       sharedSuffix: 'इस पर खत्म होने वाली साइट कोई भी बना सकता है। साइट का पूरा नाम डालें।',
       duplicate: 'यह साइट पहले से मंज़ूर है।',
-      full: '{{maxCount}} साइटें तक मंज़ूर हो सकती हैं। पहले एक हटाएँ।',
+      full: '{{maxCount}} से ज़्यादा साइटें मंज़ूर नहीं हो सकतीं। पहले एक हटाएँ।',
     },
   },
   about: {

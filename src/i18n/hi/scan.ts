@@ -175,7 +175,7 @@ export const scan: Translation<typeof english> = {
     certificates: 'साइनिंग सर्टिफ़िकेट (MD5, SHA-1, SHA-256)',
   },
   root: {
-    clean: 'रूट होने का कोई संकेत नहीं',
+    clean: 'रूट के संकेत नहीं मिले',
     cleanMessage: 'रूट टूल छिप सकते हैं, इसलिए यह अच्छा संकेत है, सबूत नहीं।',
     rooted: 'रूट होने के संकेत मिले',
     rootedMessage:
