@@ -37,6 +37,7 @@ import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { ListenerContext, RootState, StoreFeature } from '../types';
+import { getTimestamp } from '../../services/time/timestamp';
 
 const HEARTBEAT_INTERVAL_MS = 15 * MINUTE_MS;
 
@@ -73,6 +74,25 @@ function startGracePeriod({ dispatch, ports: { scheduler } }: ListenerContext): 
   };
 }
 
+function startDowntimeListeners({
+  dispatch,
+  getState,
+  ports,
+  startListening,
+}: ListenerContext): void {
+  const startedAt = getTimestamp(ports.clock);
+  dispatch(logDowntime(selectProtectionData(getState()).heartbeat, startedAt)).catch(logError);
+  // A read that outlasts its start-up step replaces what this process has recorded since.
+  startListening({
+    actionCreator: protectionDataLoaded,
+    effect: async ({ payload: { heartbeat } }) => {
+      dispatch(recordHeartbeat());
+      dispatch(trackOutages());
+      await dispatch(logDowntime(heartbeat, startedAt));
+    },
+  });
+}
+
 export const protectionFeature: StoreFeature = {
   persistedSlices: [
     definePersistedSlice({
@@ -84,23 +104,15 @@ export const protectionFeature: StoreFeature = {
     }),
   ],
   startListeners: (context) => {
-    const { dispatch, getState, runWhile, watchState } = context;
-    const { heartbeat } = selectProtectionData(getState());
-    if (heartbeat !== null) {
-      dispatch(logDowntime(heartbeat)).catch(logError);
-    }
+    const { dispatch, runWhile, watchState } = context;
+    startDowntimeListeners(context);
     watchState(selectPermittedFeatureIds, (featureIds) => dispatch(featuresEnabled(featureIds)));
     watchState(selectIsForeground, () => dispatch(checkBackgroundRestriction()));
     watchState(selectNextStartedFeatureIds, (featureIds) =>
       dispatch(startedFeaturesChanged(featureIds)),
     );
-    watchState(
-      (state) => ({
-        outages: selectInterruptingOutages(state),
-        loadingIds: selectLoadingFeatureIds(state),
-      }),
-      ({ outages, loadingIds }) => dispatch(trackOutages(outages, loadingIds)),
-    );
+    watchState(selectInterruptingOutages, () => dispatch(trackOutages()));
+    watchState(selectLoadingFeatureIds, () => dispatch(trackOutages()));
     watchState(selectProcessFeatureIds, () => dispatch(recordHeartbeat()));
     runWhile(
       (state) => selectFeatureStatuses(state).some(({ needsProcess }) => needsProcess),

@@ -1,4 +1,8 @@
-import { selectProcessFeatureIds } from './protectionSelectors';
+import {
+  selectInterruptingOutages,
+  selectLoadingFeatureIds,
+  selectProcessFeatureIds,
+} from './protectionSelectors';
 import {
   backgroundRestrictionChecked,
   heartbeatRecorded,
@@ -14,7 +18,7 @@ import {
   type Heartbeat,
   type Interruption,
 } from '../../services/protection/interruptions';
-import { getTimestamp } from '../../services/time/timestamp';
+import { getTimestamp, type Timestamp } from '../../services/time/timestamp';
 import { checkAlarmStream } from '../alarms/armingThunks';
 import { logEvent } from '../events/eventThunks';
 import { refreshPermissions } from '../permissions/permissionThunks';
@@ -52,21 +56,28 @@ export function logInterruption(interruption: Interruption): AppThunk {
   };
 }
 
-/** Logs the time since the end of the process that recorded `heartbeat`. */
-export function logDowntime(heartbeat: Heartbeat): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { ports: { backgroundPolicy, clock } }) => {
-    const now = getTimestamp(clock);
+/** Logs the time from the end of the process that recorded `heartbeat` until `startedAt`. */
+export function logDowntime(
+  heartbeat: Heartbeat | null,
+  startedAt: Timestamp,
+): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { ports: { backgroundPolicy } }) => {
+    if (heartbeat === null) {
+      return;
+    }
     const exits = await backgroundPolicy?.listProcessExits().catch(() => null);
-    dispatch(logInterruption(getDowntime(heartbeat, exits ?? [], now)));
+    dispatch(logInterruption(getDowntime(heartbeat, exits ?? [], startedAt)));
   };
 }
 
 /**
- * Opens an interruption for each new cause in `outages`, and logs those whose cause is gone. The
- * faults of `loadingIds` are not known yet, so their interruptions stay open.
+ * Opens an interruption for each new cause, and logs those whose cause is gone. The faults of a
+ * feature that is loading are not known yet, so its interruptions stay open.
  */
-export function trackOutages(outages: Problem[], loadingIds: FeatureId[]): AppThunk {
+export function trackOutages(): AppThunk {
   return (dispatch, getState, { ports }) => {
+    const outages = selectInterruptingOutages(getState());
+    const loadingIds = selectLoadingFeatureIds(getState());
     const now = getTimestamp(ports.clock);
     const { openInterruptions } = selectProtectionData(getState());
     const unconfirmed = openInterruptions.filter(

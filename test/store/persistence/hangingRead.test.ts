@@ -8,11 +8,18 @@ import { startFakeProcess } from '../../fakes/fakeDevice';
 import eventsV1 from '../../fixtures/storage/events.v1.json';
 import { flushPromises } from '../../support/startApp';
 import { getSoundingCauses, movePhone, startArmedApp } from '../alarms/armedApp';
+import { HOUR_MS } from '../../../src/constants/time';
+import { selectInterruptionEvents } from '../../../src/store/protection/protectionSelectors';
+import { receiveSms, startSmsApp } from '../../support/startSmsApp';
 
-async function restartWithHangingReads(portName) {
-  const app = await startArmedApp('motion');
+async function restartWithHangingReads(
+  portName,
+  startFirstProcess = () => startArmedApp('motion'),
+) {
+  const app = await startFirstProcess();
   await flushPromises();
   app.endProcess();
+  app.device.clock.skipTime(HOUR_MS);
   const storage = app.device[portName];
   const pendingReads = [];
   storage.readValue = (key) =>
@@ -84,4 +91,30 @@ it('keeps an event that was logged before the event log loaded', async () => {
     { detail: { kind: 'alarmTriggered', mode: 'motion' } },
     ...eventsV1.data,
   ]);
+});
+
+it('logs the downtime when the heartbeat loads late', async () => {
+  const { store, completeReads } = await restartWithHangingReads('keyValueStorage');
+
+  completeReads();
+  await flushPromises();
+
+  const durationsMs = selectInterruptionEvents(store.getState()).map(
+    ({ interruption }) => interruption.endMs - interruption.startMs,
+  );
+  expect(durationsMs).toEqual([HOUR_MS]);
+});
+
+it.each([
+  [10_000, ['remote']],
+  [HOUR_MS, []],
+])('an SMS ALARM %i ms before the contacts load sounds %j', async (delayMs, expectedCauses) => {
+  const app = await restartWithHangingReads('keyValueStorage', startSmsApp);
+  await receiveSms(app, 'SEC blue42 ALARM');
+
+  await app.advanceTime(delayMs);
+  app.completeReads();
+  await flushPromises();
+
+  expect(getSoundingCauses(app)).toEqual(expectedCauses);
 });
