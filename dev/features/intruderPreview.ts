@@ -1,8 +1,8 @@
 import { DIRECTORIES } from '../../src/constants/directories';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/constants/time';
+import type { AttemptTrigger } from '../../src/services/credential/attemptTrigger';
 import { getPhotoPath, listPhotos, writePhoto } from '../../src/services/intruders/photoFiles';
 import { getOrCreatePhotoKey } from '../../src/services/intruders/photoKeys';
-import type { AttemptTrigger } from '../../src/store/attempts/attemptsSlice';
 import type { AppStore } from '../../src/store/createStore';
 import { MAX_PHOTO_COUNT } from '../../src/store/intruders/intruderSelectors';
 import { galleryClosed } from '../../src/store/intruders/intrudersSlice';

@@ -70,6 +70,14 @@ export async function findItem(app: TestApp, { name }: { name: string }) {
   return (await listItems(app)).find((item) => item.name === name);
 }
 
+export function damageFile(files: Map<string, Uint8Array>, path: string) {
+  files.set(path, flipLastByte(files.get(path)));
+}
+
+export async function damageItem(app: TestApp, file: { name: string }) {
+  damageFile(app.device.privateFiles.files, `vault/${(await findItem(app, file)).id}/content`);
+}
+
 export async function importDocuments(app: TestApp, files) {
   app.device.documentPicker.chooseDocuments = async () => files;
   await app.store.dispatch(addFromFilePicker());

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatHour } from './formatHour';
 import { DAY_MS } from '../../constants/time';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { hasOverlap } from '../../services/battery/drainIntervals';
+import { hasOverlap } from '../../services/time/timeRange';
 import { selectBaselineRate, selectBatteryEvents } from '../../store/battery/batterySelectors';
 import { selectBatteryHistory } from '../../store/battery/batterySlice';
 import type { LoggedEvent } from '../../store/events/eventSchema';

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../services/battery/drainIntervals';
+import type { TimeRange } from '../../services/time/timeRange';
 import type { batteryEventSchemas } from '../../store/battery/batteryEvents';
 import { formatDecimal } from '../../utils/formatDecimal';
 import type { EventDescribers } from '../events/eventDescription';

@@ -4,6 +4,7 @@ import type { BatterySample } from './batterySample';
 import { getPercentPerHour, listIntervals, type DrainInterval } from './drainIntervals';
 import { DAY_MS, HOUR_MS } from '../../constants/time';
 import { getMedian } from '../../utils/getMedian';
+import { timeRangeSchema } from '../time/timeRange';
 
 /** Levels are whole percents, so a rate over a shorter time is mostly rounding error. */
 const MIN_WINDOW_MS = 2 * HOUR_MS;
@@ -18,11 +19,7 @@ const MAX_INTERRUPTION_MS = HOUR_MS;
 /** How far back `findAbnormalPeriod` searches. */
 export const SEARCH_HORIZON_MS = DAY_MS;
 
-export const drainPeriodSchema = z.object({
-  startMs: z.number(),
-  endMs: z.number(),
-  percentPerHour: z.number(),
-});
+export const drainPeriodSchema = timeRangeSchema.extend({ percentPerHour: z.number() });
 
 export type DrainPeriod = z.infer<typeof drainPeriodSchema>;
 

@@ -13,8 +13,8 @@ import {
   type BatteryHistory,
   type BatteryObservation,
 } from './batteryHistory';
-import { hasOverlap } from './drainIntervals';
 import type { BatteryReading } from '../../ports/batterySource';
+import { hasOverlap } from '../time/timeRange';
 
 const MAX_TEMPERATURE_CELSIUS = 45;
 

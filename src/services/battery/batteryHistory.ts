@@ -11,6 +11,7 @@ import {
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../constants/time';
 import type { BatteryReading } from '../../ports/batterySource';
 import type { MonotonicTime } from '../../ports/clock';
+import { monotonicTimeSchema } from '../time/timestamp';
 
 const RETENTION_MS = 7 * DAY_MS;
 
@@ -23,7 +24,7 @@ const MAX_SCREEN_EVENT_DELAY_MS = MINUTE_MS;
 /** Lists are oldest first. */
 export const batteryHistorySchema = z.object({
   samples: batterySampleSchema.array(),
-  lastSampleTime: z.object({ bootCount: z.number(), elapsedMs: z.number() }).nullable(),
+  lastSampleTime: monotonicTimeSchema.nullable(),
   abnormalPeriods: drainPeriodSchema.array(),
   capacity: z.object({ latestMah: z.number(), peakMah: z.number() }).nullable(),
   isOverheated: z.boolean(),

@@ -3,9 +3,9 @@ import { addHours } from 'date-fns/addHours';
 import { startOfDay } from 'date-fns/startOfDay';
 
 import type { BatteryHistory } from './batteryHistory';
-import { getOverlapMs, type TimeRange } from './drainIntervals';
 import { summarizeDrain, type DrainSummary } from './drainSummary';
 import { HOUR_MS, MINUTE_MS } from '../../constants/time';
+import { getOverlapMs, type TimeRange } from '../time/timeRange';
 
 export const CHART_RANGES = ['day', 'week'] as const;
 

@@ -1,12 +1,8 @@
 import type { BatterySample, IntervalState } from './batterySample';
 import { HOUR_MS } from '../../constants/time';
+import type { TimeRange } from '../time/timeRange';
 
 const MIN_FREQUENT_SHARE = 0.2;
-
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
 
 export interface DrainInterval extends TimeRange {
   state: IntervalState;
@@ -59,14 +55,6 @@ export function listIntervalsInRange(
 
 export function getPercentPerHour(levelDrop: number, durationMs: number): number {
   return (Math.max(0, levelDrop) * HOUR_MS) / durationMs;
-}
-
-export function hasOverlap(left: TimeRange, right: TimeRange): boolean {
-  return left.startMs < right.endMs && right.startMs < left.endMs;
-}
-
-export function getOverlapMs(left: TimeRange, right: TimeRange): number {
-  return Math.max(0, Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs));
 }
 
 function getTotalDurationMs(ranges: readonly TimeRange[]): number {

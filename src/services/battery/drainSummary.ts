@@ -1,12 +1,8 @@
 import type { BatterySample, IntervalState } from './batterySample';
-import {
-  getOverlapMs,
-  getPercentPerHour,
-  listIntervalsInRange,
-  type TimeRange,
-} from './drainIntervals';
+import { getPercentPerHour, listIntervalsInRange } from './drainIntervals';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/time';
 import type { BatteryReading } from '../../ports/batterySource';
+import { getOverlapMs, type TimeRange } from '../time/timeRange';
 
 /** More than one sampling interval, over which a single point would read as 4 %/h. */
 const MIN_RATE_DURATION_MS = 25 * MINUTE_MS;

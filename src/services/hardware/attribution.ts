@@ -10,6 +10,7 @@ import {
   type UsageEvent,
 } from '../../ports/hardwareUseSource';
 import type { InstalledApp, PackageInventory } from '../../ports/packageInventory';
+import { getBootTimeMs } from '../time/timestamp';
 
 /** An app can open a sensor just before Android logs its activity or its service. */
 export const EVIDENCE_WINDOW_MS = 2 * SECOND_MS;
@@ -25,10 +26,6 @@ interface AttributionPorts {
   clock: Clock;
   hardwareUseSource: HardwareUseSource;
   packageInventory: PackageInventory;
-}
-
-export function getBootTimeMs(clock: Clock): number {
-  return clock.getWallTimeMs() - clock.getMonotonicTime().elapsedMs;
 }
 
 async function listPermissionHolders(

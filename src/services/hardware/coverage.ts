@@ -1,22 +1,17 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-import { z } from 'zod';
 
 import { WINDOW_DAY_COUNT } from './sensorHistory';
 import type { SensorUse } from './sensorUse';
+import type { TimeRange } from '../time/timeRange';
 
-/** Wall times; `endMs` is exclusive. */
-export const periodSchema = z.object({ startMs: z.number(), endMs: z.number() });
-
-export type Period = z.infer<typeof periodSchema>;
-
-export interface MonitoredDay extends Period {
+export interface MonitoredDay extends TimeRange {
   /** How much of the day was monitored. Today is judged up to the current time. */
   coverage: 'full' | 'partial' | 'none';
 }
 
 /** Returns how much of `range` the `periods` cover. They overlap after the clock was set back. */
-export function getCoveredDurationMs(periods: readonly Period[], range: Period): number {
+export function getCoveredDurationMs(periods: readonly TimeRange[], range: TimeRange): number {
   let durationMs = 0;
   let coveredUntilMs = range.startMs;
   for (const period of [...periods].sort((left, right) => left.startMs - right.startMs)) {
@@ -31,8 +26,8 @@ export function getCoveredDurationMs(periods: readonly Period[], range: Period):
 }
 
 function getCoverage(
-  periods: readonly Period[],
-  day: Period,
+  periods: readonly TimeRange[],
+  day: TimeRange,
   nowMs: number,
 ): MonitoredDay['coverage'] {
   if (!periods.some(({ startMs, endMs }) => startMs < day.endMs && endMs >= day.startMs)) {
@@ -44,7 +39,7 @@ function getCoverage(
 }
 
 /** Returns the last `WINDOW_DAY_COUNT` local days, ending with today. */
-export function listMonitoredDays(periods: readonly Period[], nowMs: number): MonitoredDay[] {
+export function listMonitoredDays(periods: readonly TimeRange[], nowMs: number): MonitoredDay[] {
   return Array.from({ length: WINDOW_DAY_COUNT }, (_, index) => {
     const date = addDays(nowMs, index + 1 - WINDOW_DAY_COUNT);
     const day = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { DIRECTORIES } from '../../constants/directories';
 import type { Ports } from '../../ports';
+import { ATTEMPT_TRIGGERS } from '../credential/attemptTrigger';
 import { decryptBytes, encryptBytes } from '../encryption/bytesCipher';
 
 /*
@@ -13,7 +14,7 @@ export const PHOTO_MIME_TYPE = 'image/jpeg';
 
 const photoSchema = z.object({
   id: z.uuid(),
-  trigger: z.enum(['appUnlock', 'appLock', 'screenLock']),
+  trigger: z.enum(ATTEMPT_TRIGGERS),
   takenAtMs: z.number(),
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { InstalledApp } from '../../ports/packageInventory';
 import { THREAT_CATEGORIES } from '../../ports/signatures';
+import { truncateText } from '../../utils/truncateText';
 
 const reasonSchema = z.discriminatedUnion('kind', [
   z.object({
@@ -68,7 +69,7 @@ export function createAppResult(
   const label = BLANK_LABEL_PATTERN.test(app.label) ? packageName : app.label.trim();
   return {
     packageName,
-    label: [...label].slice(0, MAX_LABEL_LENGTH).join(''),
+    label: truncateText(label, MAX_LABEL_LENGTH),
     isSystemApp,
     installedAtMs,
     updatedAtMs,

@@ -13,6 +13,11 @@ export function getTimestamp(clock: Clock): Timestamp {
   return { ...clock.getMonotonicTime(), wallTimeMs: clock.getWallTimeMs() };
 }
 
+/** Returns the wall time of the last boot. */
+export function getBootTimeMs(clock: Clock): number {
+  return clock.getWallTimeMs() - clock.getMonotonicTime().elapsedMs;
+}
+
 /** Returns the time that has certainly passed since `start`: after a reboot, the uptime. */
 export function getElapsedMs(start: MonotonicTime, now: MonotonicTime): number {
   const isSameBoot = start.bootCount === now.bootCount && start.elapsedMs <= now.elapsedMs;

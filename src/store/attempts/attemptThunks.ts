@@ -8,8 +8,8 @@ import {
   selectAreFailuresLoaded,
   selectFailureRecords,
   type AttemptCounter,
-  type AttemptTrigger,
 } from './attemptsSlice';
+import type { AttemptTrigger } from '../../services/credential/attemptTrigger';
 import { failureRecordSchema, getRemainingLockoutMs } from '../../services/credential/lockout';
 import { readJsonEntry } from '../../utils/readJsonEntry';
 import { selectIsAlarmSounding } from '../alarms/alarmSelectors';

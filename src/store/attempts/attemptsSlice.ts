@@ -1,15 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { AttemptTrigger } from '../../services/credential/attemptTrigger';
 import type { FailureRecord } from '../../services/credential/lockout';
 
 export const ATTEMPT_COUNTERS = ['credential', 'pattern', 'screenLock'] as const;
-export const ATTEMPT_TRIGGERS = ['appUnlock', 'appLock', 'screenLock'] as const;
 
 /** The secret that was guessed. */
 export type AttemptCounter = (typeof ATTEMPT_COUNTERS)[number];
-
-/** The screen on which it was guessed. */
-export type AttemptTrigger = (typeof ATTEMPT_TRIGGERS)[number];
 
 export type FailureRecords = Partial<Record<AttemptCounter, FailureRecord>>;
 

@@ -2,9 +2,9 @@ import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import type { AccessByPackage } from '../../services/hardware/appReport';
-import { periodSchema } from '../../services/hardware/coverage';
 import { addUse, isInWindow, removeExpiredUses } from '../../services/hardware/sensorHistory';
 import { sensorUseSchema, type SensorUse } from '../../services/hardware/sensorUse';
+import { timeRangeSchema } from '../../services/time/timeRange';
 
 export const MAX_PERIOD_COUNT = 100;
 export const MAX_ALERT_COUNT = 50;
@@ -13,7 +13,7 @@ export const MAX_ALERT_COUNT = 50;
 export const hardwareDataSchema = z.object({
   isEnabled: z.boolean(),
   uses: sensorUseSchema.array(),
-  monitoredPeriods: periodSchema.array(),
+  monitoredPeriods: timeRangeSchema.array(),
   alerts: z.object({ packageName: z.string(), raisedAtMs: z.number() }).array(),
 });
 

@@ -12,11 +12,11 @@ import type { Ports } from '../../ports';
 import type { HardwareSensor } from '../../ports/hardwareUseSource';
 import {
   attributeUse,
-  getBootTimeMs,
   UNKNOWN_ATTRIBUTION,
   type Attribution,
 } from '../../services/hardware/attribution';
 import type { SensorUse } from '../../services/hardware/sensorUse';
+import { getBootTimeMs } from '../../services/time/timestamp';
 import { logEvent } from '../events/eventThunks';
 import { notifyOwner } from '../notifications/notificationThunks';
 import type { AppThunk } from '../types';

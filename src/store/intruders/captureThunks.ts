@@ -1,8 +1,8 @@
 import type { MissedPhotoReason } from './intruderEvents';
 import { selectIsGalleryFull, selectUsableCamera } from './intruderSelectors';
 import { captureRequested } from './intrudersSlice';
+import type { AttemptTrigger } from '../../services/credential/attemptTrigger';
 import { selectHasActiveAlarm } from '../alarms/alarmSelectors';
-import type { AttemptTrigger } from '../attempts/attemptsSlice';
 import { logEvent } from '../events/eventThunks';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import type { AppThunk, RootState } from '../types';

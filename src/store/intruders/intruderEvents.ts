@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { ATTEMPT_TRIGGERS } from '../attempts/attemptsSlice';
+import { ATTEMPT_TRIGGERS } from '../../services/credential/attemptTrigger';
 
 const triggerSchema = z.enum(ATTEMPT_TRIGGERS);
 

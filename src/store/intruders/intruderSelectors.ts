@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { StoredIntruders } from './intrudersSlice';
+import type { AttemptTrigger } from '../../services/credential/attemptTrigger';
 import type { IntruderPhoto } from '../../services/intruders/photoFiles';
 import { selectIsForeground } from '../app/appSlice';
-import type { AttemptTrigger } from '../attempts/attemptsSlice';
 import { selectEvents } from '../events/eventsSlice';
 import { selectGuardStatus } from '../guard/guardSlice';
 import { selectIsPermissionGranted } from '../permissions/permissionsSlice';

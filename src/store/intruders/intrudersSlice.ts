@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { ATTEMPT_TRIGGERS, type AttemptTrigger } from '../../services/credential/attemptTrigger';
 import type { IntruderPhoto } from '../../services/intruders/photoFiles';
-import { ATTEMPT_TRIGGERS, type AttemptTrigger } from '../attempts/attemptsSlice';
 import { masterKeyCreated } from '../session/sessionSlice';
 
 export const storedIntrudersSchema = z.object({

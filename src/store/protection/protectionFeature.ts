@@ -29,6 +29,7 @@ import {
   FEATURE_IDS,
   type FeatureId,
 } from '../../services/protection/featureStatus';
+import { getTimestamp } from '../../services/time/timestamp';
 import { logError } from '../../utils/logError';
 import { scheduleRepeatingTask } from '../../utils/scheduleRepeatingTask';
 import { selectIsForeground } from '../app/appSlice';
@@ -37,7 +38,6 @@ import { selectIsPermissionGranted } from '../permissions/permissionsSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import type { ListenerContext, RootState, StoreFeature } from '../types';
-import { getTimestamp } from '../../services/time/timestamp';
 
 const HEARTBEAT_INTERVAL_MS = 15 * MINUTE_MS;
 

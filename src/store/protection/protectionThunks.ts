@@ -9,7 +9,6 @@ import {
   openInterruptionsChanged,
   selectProtectionData,
 } from './protectionSlice';
-import type { FeatureId, Problem } from '../../services/protection/featureStatus';
 import {
   closeInterruption,
   getDowntime,

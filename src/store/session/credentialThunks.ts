@@ -6,6 +6,7 @@ import {
   selectCredentialStatus,
 } from './sessionSlice';
 import { unlockApp } from './sessionThunks';
+import type { AttemptTrigger } from '../../services/credential/attemptTrigger';
 import type { Credential } from '../../services/credential/credentialRules';
 import {
   openCredentialSlot,
@@ -15,7 +16,6 @@ import {
 import { archiveEncryptedData, hasEncryptedData } from '../../services/credential/encryptedData';
 import { KEY_SIZE_BYTES } from '../../services/credential/sealedBytes';
 import { logError } from '../../utils/logError';
-import type { AttemptTrigger } from '../attempts/attemptsSlice';
 import { resetFailures, runAttempt, type AttemptResult } from '../attempts/attemptThunks';
 import type { AppThunk } from '../types';
 

@@ -6,13 +6,13 @@ import {
   selectStoredSms,
 } from './smsSelectors';
 import { smsLoaded, storedSmsSchema } from './smsSlice';
+import { MINUTE_MS } from '../../constants/time';
 import { logError } from '../../utils/logError';
 import { createTaskQueue } from '../../utils/taskQueue';
 import { selectIsForeground } from '../app/appSlice';
 import { guardDemandChanged } from '../guard/guardSlice';
 import { definePersistedSlice } from '../persistence/persistedSlice';
 import type { ListenerContext, StoreFeature } from '../types';
-import { MINUTE_MS } from '../../constants/time';
 
 /** A command that waits longer than this for the contacts is dropped as stale. */
 const CONTACTS_TIMEOUT_MS = 5 * MINUTE_MS;

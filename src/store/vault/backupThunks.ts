@@ -1,4 +1,4 @@
-import { awaitPicker, runTransfer } from './transferThunks';
+import { waitForPicker, runTransfer } from './transferThunks';
 import { getVaultSession } from './vaultSession';
 import { parseRecoveryCode } from '../../services/credential/recoveryCode';
 import { writeBackup } from '../../services/vault/backup';
@@ -22,7 +22,9 @@ export function backUpVault(): AppThunk<Promise<void>> {
     if (!selectSettings(getState()).isRecoveryCodeConfirmed) {
       throw new Error('Cannot back up while isRecoveryCodeConfirmed is false');
     }
-    const directoryUri = await dispatch(awaitPicker('backup', ports.externalFiles.pickDirectory()));
+    const directoryUri = await dispatch(
+      waitForPicker('backup', ports.externalFiles.pickDirectory()),
+    );
     if (directoryUri === null) {
       return;
     }

@@ -1,5 +1,5 @@
 import { addToOpenIndex } from './indexThunks';
-import { awaitPicker, dismissReport, runTransfer } from './transferThunks';
+import { waitForPicker, dismissReport, runTransfer } from './transferThunks';
 import { getVaultSession } from './vaultSession';
 import type { PickedDocument } from '../../ports/documentPicker';
 import type { GalleryAsset, SourceFile } from '../../ports/gallery';
@@ -48,7 +48,7 @@ export function addGalleryAssets(assets: readonly GalleryAsset[]): AppThunk<Prom
 /** Needs no permission, but the system's picker returns copies whose originals stay. */
 export function addFromPhotoPicker(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
-    const files = await dispatch(awaitPicker('import', ports.gallery.pickCopies()));
+    const files = await dispatch(waitForPicker('import', ports.gallery.pickCopies()));
     await dispatch(runImport(files ?? [], importPickedFiles));
   };
 }
@@ -70,7 +70,7 @@ function requestMediaAccess(): AppThunk<Promise<boolean>> {
 export function addFromFilePicker(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { ports }) => {
     const picking = ports.documentPicker.pickDocuments({ mimeType: '*/*', allowsMultiple: true });
-    const documents = (await dispatch(awaitPicker('import', picking))) ?? [];
+    const documents = (await dispatch(waitForPicker('import', picking))) ?? [];
     const isTemporaryCopy = ports.externalFiles.arePickedDocumentsCopies;
     // Android removes the location tags from what an app reads without photo access.
     const lacksMediaAccess =

@@ -1,4 +1,4 @@
-import { awaitPicker, runTransfer } from './transferThunks';
+import { waitForPicker, runTransfer } from './transferThunks';
 import { deleteItem } from '../../services/vault/itemWriter';
 import { runBatch } from '../../services/vault/transfer';
 import { unhideToDirectory, unhideToGallery } from '../../services/vault/unhideItem';
@@ -17,7 +17,7 @@ export function unhideItems(
       destination === 'directory' || item.kind === 'document';
     let directoryUri: string | null = null;
     if (items.some(needsDirectory)) {
-      directoryUri = await dispatch(awaitPicker('unhide', ports.externalFiles.pickDirectory()));
+      directoryUri = await dispatch(waitForPicker('unhide', ports.externalFiles.pickDirectory()));
       if (directoryUri === null) {
         return;
       }

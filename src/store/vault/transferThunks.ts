@@ -87,7 +87,7 @@ export function dismissReport(report: TransferReport): AppThunk {
 }
 
 /** Resolves to the owner's choice. A picker that fails is reported, and resolves to null. */
-export function awaitPicker<Choice>(
+export function waitForPicker<Choice>(
   kind: TransferKind,
   picking: Promise<Choice>,
 ): AppThunk<Promise<Choice | null>> {
