@@ -1,14 +1,7 @@
-import { i18n } from '../../../src/i18n';
 import { settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { changeSystemSetting } from '../../support/protection';
 import type { TestApp } from '../../support/startApp';
 import { startSmsApp } from '../../support/startSmsApp';
-
-const HINDI_TITLE = 'सुरक्षा चालू है';
-
-beforeAll(() => {
-  i18n.addResource('hi', 'translation', 'shell.guard.title', HINDI_TITLE);
-});
 
 it.each([
   ['setting', ({ store }: TestApp) => store.dispatch(settingsChanged({ language: 'hi' }))],
