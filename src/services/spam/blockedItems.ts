@@ -7,7 +7,7 @@ import { DAY_MS } from '../../constants/time';
 import { truncateText } from '../../utils/truncateText';
 import { linkThreatSchema } from '../links/linkThreat';
 
-export const RETENTION_DAY_COUNT = 30;
+const RETENTION_DAY_COUNT = 30;
 export const MAX_BLOCKED_ITEM_COUNT = 1000;
 const MAX_LOG_SIZE_BYTES = 480_000;
 const MAX_BODY_LENGTH = 2000;

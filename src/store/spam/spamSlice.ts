@@ -34,7 +34,7 @@ const initialState: SpamState = {
 
 /** Reading the draft would create a proxy for every item. */
 function getItems(draft: SpamState): BlockedItem[] {
-  return (original(draft) ?? draft).log.items;
+  return original(draft).log.items;
 }
 
 export const spamSlice = createSlice({

@@ -14,8 +14,7 @@ import { MAX_RULE_COUNT, MAX_RULE_LENGTH } from '../../../src/services/spam/spam
 import { restoreItem } from '../../../src/store/spam/logThunks';
 import { itemBlocked, rulesChanged, spamSlice } from '../../../src/store/spam/spamSlice';
 import { flushPromises, restartApp } from '../../support/startApp';
-
-const MAX_KEY_SIZE_BYTES = 512_000;
+import { STORAGE_BUDGET_BYTES } from '../../support/storageBudgets';
 
 async function blockScam() {
   const app = await startFilter();
@@ -135,21 +134,21 @@ describe('storage', () => {
     ['typical', SCAM.repeat(2)],
     ['long Hindi', 'क'.repeat(10_000)],
     ['escaped', '\u0001'.repeat(10_000)],
-  ])('stays below 512 KB when %s items overflow the log', async (_, text) => {
+  ])('stays below the storage budget when %s items overflow the log', async (_, text) => {
     const app = await startFilter();
 
     blockMessages(app, text, MAX_BLOCKED_ITEM_COUNT + 100);
 
-    expect(await getStoredSizeBytes(app, 'spamLog')).toBeLessThan(MAX_KEY_SIZE_BYTES);
+    expect(await getStoredSizeBytes(app, 'spamLog')).toBeLessThan(STORAGE_BUDGET_BYTES.spamLog);
   });
 
   // The whole store needs about 15 s for this many actions, so they go to the reducer.
-  it('stays below 512 KB after 100,000 items', () => {
+  it('stays below the storage budget after 100,000 items', () => {
     const actions = Array(100_000).fill(createBlockAction('\u0001'.repeat(10_000)));
 
     const { log } = actions.reduce(spamSlice.reducer, spamSlice.getInitialState());
 
-    expect(Buffer.byteLength(JSON.stringify(log))).toBeLessThan(MAX_KEY_SIZE_BYTES);
+    expect(Buffer.byteLength(JSON.stringify(log))).toBeLessThan(STORAGE_BUDGET_BYTES.spamLog);
   });
 
   it('evicts the oldest item from a full log', async () => {
@@ -162,7 +161,7 @@ describe('storage', () => {
     );
   });
 
-  it('stays below 512 KB with the longest rules', async () => {
+  it('stays below the storage budget with the longest rules', async () => {
     const app = await startFilter();
     const rule = {
       id: app.ports.cryptography.createUuid(),
@@ -173,7 +172,9 @@ describe('storage', () => {
 
     app.store.dispatch(rulesChanged(Array(MAX_RULE_COUNT).fill(rule)));
 
-    expect(await getStoredSizeBytes(app, 'spamSettings')).toBeLessThan(MAX_KEY_SIZE_BYTES);
+    expect(await getStoredSizeBytes(app, 'spamSettings')).toBeLessThan(
+      STORAGE_BUDGET_BYTES.spamSettings,
+    );
   });
 
   it('removes no notification while the log is unreadable', async () => {
