@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -14,9 +16,10 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'dist/e2e',
   reporter: 'list',
-  workers: 1,
+  // A worker and its browser occupy about two cores.
+  workers: availableParallelism() >= 4 ? 2 : 1,
   // The first test waits for Metro to bundle the preview.
-  timeout: 300_000,
+  timeout: 600_000,
   expect: { timeout: 30_000 },
   forbidOnly: !!env.CI,
   use: {

@@ -1,13 +1,14 @@
 import { useEffect, useReducer, type ReactElement } from 'react';
 
 import { DEMO_PIN } from './demoPin';
-import { PREVIEW_FEATURES } from './previewFeatures';
+import { getPreviewFeatures } from './previewFeatures';
 import SimulatorInput from './SimulatorInput';
 import type { FakeDevice } from '../test/fakes/fakeDevice';
 
 type Props = { device: FakeDevice; onRestartApp: () => void };
 
 const REFRESH_INTERVAL_MS = 250;
+const EXPANDED_SECTION_COUNT = 2;
 
 export default function SimulatorPanel({ device, onRestartApp }: Props): ReactElement {
   const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
@@ -15,7 +16,7 @@ export default function SimulatorPanel({ device, onRestartApp }: Props): ReactEl
     const intervalId = setInterval(requestRender, REFRESH_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);
-  const sections = PREVIEW_FEATURES.flatMap(
+  const sections = getPreviewFeatures(device).flatMap(
     (feature) => feature.getSimulatorSections?.(device) ?? [],
   );
 
@@ -29,16 +30,16 @@ export default function SimulatorPanel({ device, onRestartApp }: Props): ReactEl
       <p>
         <button onClick={onRestartApp}>Restart the app’s process</button>
       </p>
-      {sections.map(({ title, status, controls }) => (
-        <section key={title} aria-label={title}>
-          <h2>{title}</h2>
+      {sections.map(({ title, status, controls }, index) => (
+        <details key={title} open={index < EXPANDED_SECTION_COUNT}>
+          <summary>{title}</summary>
           {status && <p>{status}</p>}
           <div className="controls">
             {controls.map((control) => (
               <SimulatorInput key={control.label} control={control} />
             ))}
           </div>
-        </section>
+        </details>
       ))}
     </div>
   );

@@ -1,5 +1,5 @@
 import { DEMO_PIN } from './demoPin';
-import { PREVIEW_FEATURES } from './previewFeatures';
+import { getPreviewFeatures } from './previewFeatures';
 import { MINUTE_MS } from '../src/constants/time';
 import { createStore } from '../src/store/createStore';
 import { eventsLoaded, selectEvents } from '../src/store/events/eventsSlice';
@@ -10,15 +10,16 @@ import { startFakeProcess, type FakeDevice } from '../test/fakes/fakeDevice';
 
 /** Runs the real app once on `device`, with no screen, and leaves its stored data there. */
 export async function installDemoData(device: FakeDevice): Promise<void> {
+  const nowMs = device.clock.wallTimeMs;
   const appProcess = startFakeProcess(device);
   const store = createStore(appProcess.ports);
   await store.startListeners();
   await store.dispatch(createCredential({ method: 'pin', secret: DEMO_PIN }));
   await store.dispatch(loadRecoveryCode());
   store.dispatch(settingsChanged({ isOnboardingComplete: true, isRecoveryCodeConfirmed: true }));
-  for (const feature of PREVIEW_FEATURES) {
-    device.clock.wallTimeMs = Date.now();
+  for (const feature of getPreviewFeatures(device)) {
     await feature.addDemoData?.(device, store);
+    device.clock.wallTimeMs = nowMs;
   }
   // Each feature sets the clock back to date its own events.
   const events = [...selectEvents(store.getState())];
@@ -28,4 +29,5 @@ export async function installDemoData(device: FakeDevice): Promise<void> {
   await new Promise((resolve) => setTimeout(resolve));
   appProcess.endProcess();
   device.notifier.notifications = [];
+  device.clock.wallTimeMs = nowMs;
 }

@@ -15,6 +15,7 @@ export interface SimulatorSection {
 
 /** What one area of the app contributes to the preview. */
 export interface PreviewFeature {
+  isAndroidOnly?: boolean;
   /** Fills the phone before the app is installed, for example with other apps or photos. */
   setUpDevice?: (device: FakeDevice) => void | Promise<void>;
   /** Uses an onboarded, unlocked app. What it stores is the demo data. */

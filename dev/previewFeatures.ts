@@ -11,8 +11,9 @@ import { smsPreview } from './features/smsPreview';
 import { spamPreview } from './features/spamPreview';
 import { vaultPreview } from './features/vaultPreview';
 import type { PreviewFeature } from './previewFeature';
+import type { FakeDevice } from '../test/fakes/fakeDevice';
 
-export const PREVIEW_FEATURES: PreviewFeature[] = [
+const PREVIEW_FEATURES: PreviewFeature[] = [
   corePreview,
   intruderPreview,
   smsPreview,
@@ -26,3 +27,7 @@ export const PREVIEW_FEATURES: PreviewFeature[] = [
   coursePreview,
   protectionPreview,
 ];
+
+export function getPreviewFeatures({ platform }: FakeDevice): PreviewFeature[] {
+  return PREVIEW_FEATURES.filter(({ isAndroidOnly }) => platform === 'android' || !isAndroidOnly);
+}

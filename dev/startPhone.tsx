@@ -3,7 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { connectBrowserAudio } from './browserAudio';
 import { chooseBrowserFiles } from './browserFilePicker';
 import { installDemoData } from './demoData';
-import { PREVIEW_FEATURES } from './previewFeatures';
+import { getPreviewFeatures } from './previewFeatures';
 import SimulatorPanel from './SimulatorPanel';
 import App from '../App';
 import { createStore } from '../src/store/createStore';
@@ -16,15 +16,24 @@ const TICK_INTERVAL_MS = 100;
 interface PhoneOptions {
   appElement: HTMLElement;
   simulatorElement: HTMLElement;
-  /** `data=demo` installs the demo data; `os=ios` leaves out the ports that iOS lacks. */
+  /**
+   * `data=demo` installs the demo data. `os=ios` leaves out the ports that iOS lacks.
+   * `clock=manual` starts at a fixed date, and only the simulator advances the time.
+   */
   parameters: URLSearchParams;
+}
+
+function isClockManual(parameters: URLSearchParams): boolean {
+  return parameters.get('clock') === 'manual';
 }
 
 async function createPreviewDevice(parameters: URLSearchParams): Promise<FakeDevice> {
   const platform = parameters.get('os') === 'ios' ? 'ios' : 'android';
   const device = createFakeDevice(createWebCryptography(), platform);
-  device.clock.wallTimeMs = Date.now();
-  for (const feature of PREVIEW_FEATURES) {
+  if (!isClockManual(parameters)) {
+    device.clock.wallTimeMs = Date.now();
+  }
+  for (const feature of getPreviewFeatures(device)) {
     await feature.setUpDevice?.(device);
   }
   if (parameters.get('data') === 'demo') {
@@ -32,7 +41,6 @@ async function createPreviewDevice(parameters: URLSearchParams): Promise<FakeDev
   } else {
     device.permissions.denyAll();
   }
-  device.clock.wallTimeMs = Date.now();
   device.documentPicker.chooseDocuments = chooseBrowserFiles;
   return device;
 }
@@ -58,7 +66,9 @@ export async function startPhone({
 
   restartApp();
   connectBrowserAudio(device);
-  setInterval(() => void device.clock.advanceTime(TICK_INTERVAL_MS), TICK_INTERVAL_MS);
+  if (!isClockManual(parameters)) {
+    setInterval(() => void device.clock.advanceTime(TICK_INTERVAL_MS), TICK_INTERVAL_MS);
+  }
   // The frame can reload while the outer page stays, so each load gets a new container.
   const panelElement = simulatorElement.ownerDocument.createElement('div');
   simulatorElement.replaceChildren(panelElement);

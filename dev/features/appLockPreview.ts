@@ -10,6 +10,7 @@ import {
 import { getAppLabel, openOtherApp } from '../otherApps';
 import { PREVIEW_APPS } from '../previewApps';
 import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
+import { createButton } from '../simulatorControls';
 
 const { authenticator, bank, browser, calculator, messages, photos, settings, wallet } =
   PREVIEW_APPS;
@@ -21,7 +22,7 @@ function createOpenButton(
   label: string,
   windows: AppWindow[],
 ): SimulatorControl {
-  return { type: 'button', label, onPress: () => openOtherApp(device, windows) };
+  return createButton(label, () => openOtherApp(device, windows));
 }
 
 function getLockSection(device: FakeDevice): SimulatorSection {
@@ -47,7 +48,7 @@ function getLockSection(device: FakeDevice): SimulatorSection {
         createWindow(messages.packageName),
         createWindow(calculator.packageName),
       ]),
-      { type: 'button', label: 'Screen off and on', onPress: cycleScreen },
+      createButton('Screen off and on', cycleScreen),
       {
         type: 'checkbox',
         label: 'Apps can be listed',
@@ -66,20 +67,16 @@ function getGuardSection(device: FakeDevice): SimulatorSection {
         createUninstallWindow(bank.packageName),
       ]),
       createOpenButton(device, 'Try to deactivate Lapwing', [createAdminWindow()]),
-      {
-        type: 'button',
-        label: `Remove ${authenticator.label} over USB`,
-        onPress: () => device.packageInventory.removeApp(authenticator.packageName),
-      },
+      createButton(`Remove ${authenticator.label} over USB`, () =>
+        device.packageInventory.removeApp(authenticator.packageName),
+      ),
     ],
   };
 }
 
 export const appLockPreview: PreviewFeature = {
-  addDemoData: async ({ platform }, { dispatch }) => {
-    if (platform === 'ios') {
-      return;
-    }
+  isAndroidOnly: true,
+  addDemoData: async (_device, { dispatch }) => {
     await dispatch(savePatternLock(browser, DEMO_PATTERN));
     dispatch(saveLock(messages, { method: 'pin' }));
     dispatch(saveLock(wallet, { method: 'pin' }));
@@ -87,6 +84,5 @@ export const appLockPreview: PreviewFeature = {
     dispatch(protectApp(bank));
     dispatch(protectApp(authenticator));
   },
-  getSimulatorSections: (device) =>
-    device.platform === 'ios' ? [] : [getLockSection(device), getGuardSection(device)],
+  getSimulatorSections: (device) => [getLockSection(device), getGuardSection(device)],
 };

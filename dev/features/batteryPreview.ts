@@ -8,6 +8,7 @@ import { simulateUsage, type UsagePhase } from '../../test/fakes/batterySignals'
 import { SAMPLE_INTERVAL_MS } from '../../test/fakes/fakeBattery';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewFeature } from '../previewFeature';
+import { createButton } from '../simulatorControls';
 
 /** The drain in each hour from midnight, in %/h. The phone charges at 7 AM. */
 const HOURLY_RATES = [1, 1, 1, 1, 1, 1, 1, -100, 0, 4, 3, 5, 7, 4, 6, 8, 5, 4, 6, 9, 7, 5, 3, 1];
@@ -86,29 +87,15 @@ export const batteryPreview: PreviewFeature = {
         title: 'Battery',
         status: batterySource.usageSummaryOpenCount > 0 ? 'Opened battery use by app' : undefined,
         controls: [
-          {
-            type: 'button',
-            label: 'Idle 4 h at 1 %/h',
-            onPress: () => simulateIdleDrain(device, 1),
-          },
-          {
-            type: 'button',
-            label: 'Idle 4 h at 4 %/h',
-            onPress: () => simulateIdleDrain(device, 4),
-          },
-          {
-            type: 'button',
-            label: 'Charge to 100 %',
-            onPress: () => {
-              batterySource.levelPercent = 100;
-              batterySource.fireAlarm();
-            },
-          },
-          {
-            type: 'button',
-            label: 'Erase the battery history',
-            onPress: () => keyValueStorage.entries.delete('lapwing.battery'),
-          },
+          createButton('Idle 4 h at 1 %/h', () => simulateIdleDrain(device, 1)),
+          createButton('Idle 4 h at 4 %/h', () => simulateIdleDrain(device, 4)),
+          createButton('Charge to 100 %', () => {
+            batterySource.levelPercent = 100;
+            batterySource.fireAlarm();
+          }),
+          createButton('Erase the battery history', () =>
+            keyValueStorage.entries.delete('lapwing.battery'),
+          ),
           {
             type: 'checkbox',
             label: 'Battery at 47 °C',

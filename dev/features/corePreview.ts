@@ -6,6 +6,7 @@ import { unlockWithCredential } from '../../src/store/session/credentialThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import { DEMO_PIN } from '../demoPin';
 import type { PreviewFeature, SimulatorSection } from '../previewFeature';
+import { createButton, createCheckbox } from '../simulatorControls';
 
 /** A system setting is changed outside the app, which notices the change on its return. */
 function changeSystemSetting({ activityControl }: FakeDevice, applyChange: () => void): void {
@@ -26,12 +27,8 @@ function getSensorSection({ alarmPlayer: { output }, sensorSource }: FakeDevice)
     title: 'Sensors',
     status: output ? `Ringing: ${output.soundId} at ${output.volumePercent}%` : 'Silent',
     controls: [
-      { type: 'button', label: 'Clap three times', onPress: () => sensorSource.queueClaps(3) },
-      {
-        type: 'button',
-        label: 'Move the phone',
-        onPress: () => sensorSource.queueMovement(2, 600),
-      },
+      createButton('Clap three times', () => sensorSource.queueClaps(3)),
+      createButton('Move the phone', () => sensorSource.queueMovement(2, 600)),
       {
         type: 'checkbox',
         label: 'In a pocket',
@@ -44,12 +41,7 @@ function getSensorSection({ alarmPlayer: { output }, sensorSource }: FakeDevice)
         isChecked: sensorSource.isPlugged,
         onChange: (isPlugged) => sensorSource.setPlugged(isPlugged),
       },
-      {
-        type: 'checkbox',
-        label: 'Sensors deliver',
-        isChecked: sensorSource.isDelivering,
-        onChange: (isDelivering) => (sensorSource.isDelivering = isDelivering),
-      },
+      createCheckbox('Sensors deliver', sensorSource, 'isDelivering'),
     ],
   };
 }
@@ -68,8 +60,9 @@ function getSystemSection(device: FakeDevice): SimulatorSection {
       .map(({ title, body }) => `Notification: ${title}. ${body}`)
       .join('\n'),
     controls: [
-      { type: 'button', label: 'Skip 10 s', onPress: () => clock.advanceTime(10 * SECOND_MS) },
-      { type: 'button', label: 'Leave the app for 30 s', onPress: leaveApp },
+      createButton('Skip 1 s', () => clock.advanceTime(SECOND_MS)),
+      createButton('Skip 10 s', () => clock.advanceTime(10 * SECOND_MS)),
+      createButton('Leave the app for 30 s', leaveApp),
       {
         type: 'checkbox',
         label: 'In a call',
@@ -96,24 +89,12 @@ function getStorageSection({ keystore, keyValueStorage }: FakeDevice): Simulator
   return {
     title: 'Storage',
     controls: [
-      {
-        type: 'checkbox',
-        label: 'Storage full',
-        isChecked: keyValueStorage.shouldFailWrites,
-        onChange: (isFull) => (keyValueStorage.shouldFailWrites = isFull),
-      },
-      {
-        type: 'checkbox',
-        label: 'Keystore fails',
-        isChecked: keystore.shouldFailReads,
-        onChange: (shouldFail) => (keystore.shouldFailReads = shouldFail),
-      },
-      {
-        type: 'button',
-        label: 'Corrupt the event log',
-        onPress: () => keyValueStorage.entries.set('lapwing.events', '{'),
-      },
-      { type: 'button', label: 'Erase the keystore', onPress: () => keystore.entries.clear() },
+      createCheckbox('Storage full', keyValueStorage, 'shouldFailWrites'),
+      createCheckbox('Keystore fails', keystore, 'shouldFailReads'),
+      createButton('Corrupt the event log', () =>
+        keyValueStorage.entries.set('lapwing.events', '{'),
+      ),
+      createButton('Erase the keystore', () => keystore.entries.clear()),
     ],
   };
 }

@@ -2,6 +2,7 @@ import { LESSON_IDS } from '../../src/services/courses/catalog';
 import { finishQuiz } from '../../src/store/courses/courseThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewFeature } from '../previewFeature';
+import { createButton } from '../simulatorControls';
 
 function storeCompletedCourses({ clock, keyValueStorage }: FakeDevice): void {
   const progress = { bestScorePercent: 100, completedAtMs: clock.wallTimeMs };
@@ -21,11 +22,7 @@ export const coursePreview: PreviewFeature = {
     {
       title: 'Courses',
       controls: [
-        {
-          type: 'button',
-          label: 'Finish every course at the next start',
-          onPress: () => storeCompletedCourses(device),
-        },
+        createButton('Finish every course at the next start', () => storeCompletedCourses(device)),
       ],
     },
   ],

@@ -8,6 +8,7 @@ import { recordSensorUse } from '../../src/store/hardware/sensorUseThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import { PREVIEW_APPS } from '../previewApps';
 import type { PreviewFeature, SimulatorControl } from '../previewFeature';
+import { createButton, createCheckbox } from '../simulatorControls';
 
 interface Scenario {
   app: InstalledApp;
@@ -61,10 +62,11 @@ function createUseButton(
   scenario: Scenario,
   useCount = 1,
 ): SimulatorControl {
-  return { type: 'button', label, onPress: () => simulateUses(device, scenario, useCount) };
+  return createButton(label, () => simulateUses(device, scenario, useCount));
 }
 
 export const hardwarePreview: PreviewFeature = {
+  isAndroidOnly: true,
   addDemoData: async ({ clock, hardwareUseSource, packageInventory }, { dispatch }) => {
     // The simulated delay of each package read would slow the preview's start.
     const { waitBeforeRead } = packageInventory;
@@ -106,22 +108,11 @@ export const hardwarePreview: PreviewFeature = {
             flagUseCount,
           ),
           createUseButton(device, 'Unknown app records', SCENARIOS.unknown),
-          {
-            type: 'button',
-            label: 'System stops monitoring',
-            onPress: () => guardService.stopService(),
-          },
-          {
-            type: 'button',
-            label: 'Erase the sensor history',
-            onPress: () => keyValueStorage.entries.delete('lapwing.hardware'),
-          },
-          {
-            type: 'checkbox',
-            label: 'Permission holders unreadable',
-            isChecked: packageInventory.shouldFailListing,
-            onChange: (shouldFail) => (packageInventory.shouldFailListing = shouldFail),
-          },
+          createButton('System stops monitoring', () => guardService.stopService()),
+          createButton('Erase the sensor history', () =>
+            keyValueStorage.entries.delete('lapwing.hardware'),
+          ),
+          createCheckbox('Permission holders unreadable', packageInventory, 'shouldFailListing'),
         ],
       },
     ];

@@ -11,8 +11,7 @@ import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { SharedFile } from '../../test/fakes/fakeFileSharing';
 import { drawSelfie } from '../drawSelfie';
 import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
-
-const POLL_INTERVAL_MS = 100;
+import { createButton, createCheckbox, waitWhile } from '../simulatorControls';
 
 const listingFaults = { isFailing: false, isHanging: false };
 
@@ -25,9 +24,7 @@ function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
 }
 
 async function applyListingFaults(): Promise<void> {
-  while (listingFaults.isHanging) {
-    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
-  }
+  await waitWhile(() => listingFaults.isHanging);
   if (listingFaults.isFailing) {
     throw new Error(`EIO: listing of path ${DIRECTORIES.intruders} failed`);
   }
@@ -83,31 +80,10 @@ function getScreenLockSection({ deviceAdmin, guardService }: FakeDevice): Simula
   return {
     title: 'Lock screen',
     controls: [
-      {
-        type: 'button',
-        label: 'Wrong phone PIN',
-        onPress: () => deviceAdmin.attemptScreenLock('failed'),
-      },
-      {
-        type: 'button',
-        label: 'Right phone PIN',
-        onPress: () => deviceAdmin.attemptScreenLock('succeeded'),
-      },
-      {
-        type: 'button',
-        label: 'Stop the foreground service',
-        onPress: () => guardService.stopService(),
-      },
+      createButton('Wrong phone PIN', () => deviceAdmin.attemptScreenLock('failed')),
+      createButton('Right phone PIN', () => deviceAdmin.attemptScreenLock('succeeded')),
+      createButton('Stop the foreground service', () => guardService.stopService()),
     ],
-  };
-}
-
-function createListingControl(label: string, fault: keyof typeof listingFaults): SimulatorControl {
-  return {
-    type: 'checkbox',
-    label,
-    isChecked: listingFaults[fault],
-    onChange: (isChecked) => (listingFaults[fault] = isChecked),
   };
 }
 
@@ -133,14 +109,10 @@ function getCameraSection(device: FakeDevice): SimulatorSection {
     controls: [
       createFaultControl('Camera busy', 'busy'),
       createFaultControl('Camera hangs', 'hanging'),
-      createListingControl('Photo list fails', 'isFailing'),
-      createListingControl('Photo list hangs', 'isHanging'),
-      {
-        type: 'button',
-        label: 'Fill Intruders (then restart)',
-        onPress: () => fillGallery(device),
-      },
-      { type: 'button', label: 'Corrupt intruder photos', onPress: () => corruptPhotos(device) },
+      createCheckbox('Photo list fails', listingFaults, 'isFailing'),
+      createCheckbox('Photo list hangs', listingFaults, 'isHanging'),
+      createButton('Fill Intruders (then restart)', () => fillGallery(device)),
+      createButton('Corrupt intruder photos', () => corruptPhotos(device)),
     ],
   };
 }

@@ -8,6 +8,7 @@ import { allowDomain, checkUrl } from '../../src/store/links/linkThunks';
 import { rejectLink } from '../../src/store/links/warningThunks';
 import { FAKE_THREATS } from '../../test/fakes/fakeSignatures';
 import type { PreviewFeature } from '../previewFeature';
+import { createButton } from '../simulatorControls';
 
 /** `paypal.com` with a Cyrillic `а`. */
 const HOMOGRAPH_URL = 'https://xn--pypal-4ve.com/signin';
@@ -27,6 +28,7 @@ const FULL_LOG_URLS = Array.from(
 );
 
 export const linkPreview: PreviewFeature = {
+  isAndroidOnly: true,
   addDemoData: async ({ clock, linkSource }, store) => {
     async function rejectWarning(url: string, showUrl: (url: string) => void): Promise<void> {
       showUrl(url);
@@ -66,16 +68,10 @@ export const linkPreview: PreviewFeature = {
           defaultText: 'dhl-redelivery.example/fee',
           onSubmit: (url) => linkSource.showMessageUrls([url]),
         },
-        {
-          type: 'button',
-          label: 'Redirect four times',
-          onPress: () => REDIRECT_HOSTS.forEach((host) => linkSource.redirectToUrl(host)),
-        },
-        {
-          type: 'button',
-          label: 'Fill the blocked links',
-          onPress: () => linkSource.showMessageUrls(FULL_LOG_URLS),
-        },
+        createButton('Redirect four times', () =>
+          REDIRECT_HOSTS.forEach((host) => linkSource.redirectToUrl(host)),
+        ),
+        createButton('Fill the blocked links', () => linkSource.showMessageUrls(FULL_LOG_URLS)),
       ],
     },
   ],

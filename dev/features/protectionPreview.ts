@@ -3,6 +3,7 @@ import { heartbeatRecorded } from '../../src/store/protection/protectionSlice';
 import { logInterruption } from '../../src/store/protection/protectionThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewFeature, SimulatorSection } from '../previewFeature';
+import { createButton, createCheckbox } from '../simulatorControls';
 
 const DEMO_INTERRUPTION_AGE_MS = 50 * HOUR_MS;
 
@@ -13,17 +14,8 @@ function getProtectionSection(device: FakeDevice): SimulatorSection {
     title: 'Protection status',
     status: openedPage === null ? undefined : `Opened the ${openedPage} settings`,
     controls: [
-      {
-        type: 'button',
-        label: 'Kill the guard service',
-        onPress: () => guardService.stopService(),
-      },
-      {
-        type: 'checkbox',
-        label: 'Battery use restricted',
-        isChecked: backgroundPolicy.isRestricted,
-        onChange: (isRestricted) => (backgroundPolicy.isRestricted = isRestricted),
-      },
+      createButton('Kill the guard service', () => guardService.stopService()),
+      createCheckbox('Battery use restricted', backgroundPolicy, 'isRestricted'),
       {
         type: 'checkbox',
         label: 'Made by Xiaomi',

@@ -5,6 +5,7 @@ import { createInstalledApp, createWifiConnection } from '../../test/builders';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import { PREVIEW_APPS, PREVIEW_THREAT_APPS } from '../previewApps';
 import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
+import { createButton, waitWhile } from '../simulatorControls';
 
 /** About the time that a phone takes to read one package. */
 const READ_DELAY_MS = 40;
@@ -30,9 +31,8 @@ const NETWORKS = {
 let isScanPaused = false;
 
 async function waitForRead(packageName: string): Promise<void> {
-  do {
-    await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
-  } while (isScanPaused && packageName === PREVIEW_APPS.weather.packageName);
+  await new Promise((resolve) => setTimeout(resolve, READ_DELAY_MS));
+  await waitWhile(() => isScanPaused && packageName === PREVIEW_APPS.weather.packageName);
 }
 
 function getAppSection({ clock, keyValueStorage, packageInventory }: FakeDevice): SimulatorSection {
@@ -43,7 +43,7 @@ function getAppSection({ clock, keyValueStorage, packageInventory }: FakeDevice)
         installedAtMs: clock.wallTimeMs,
         updatedAtMs: clock.wallTimeMs,
       });
-    return { type: 'button', label, onPress };
+    return createButton(label, onPress);
   }
 
   function addBulkApps(): void {
@@ -66,11 +66,7 @@ function getAppSection({ clock, keyValueStorage, packageInventory }: FakeDevice)
       createInstallButton('Install a monitoring app', PREVIEW_THREAT_APPS.monitoring),
       createInstallButton('Reinstall Flashlight Pro', PREVIEW_APPS.flashlight),
       { type: 'button', label: `Sideload ${BULK_APP_COUNT} apps`, onPress: addBulkApps },
-      {
-        type: 'button',
-        label: 'Erase the scan results',
-        onPress: () => keyValueStorage.entries.delete('lapwing.scan'),
-      },
+      createButton('Erase the scan results', () => keyValueStorage.entries.delete('lapwing.scan')),
       {
         type: 'checkbox',
         label: 'Pause the scan at Weather',
@@ -96,11 +92,9 @@ function getCheckSection({
     title: 'Wi-Fi and root',
     status: wifiInspector.connection?.ssid ?? 'Not connected',
     controls: [
-      ...Object.entries(NETWORKS).map(([label, connection]): SimulatorControl => ({
-        type: 'button',
-        label,
-        onPress: () => (wifiInspector.connection = connection),
-      })),
+      ...Object.entries(NETWORKS).map(([label, connection]) =>
+        createButton(label, () => (wifiInspector.connection = connection)),
+      ),
       {
         type: 'checkbox',
         label: 'Rooted',

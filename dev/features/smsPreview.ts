@@ -4,6 +4,7 @@ import { saveContact } from '../../src/store/sms/contactThunks';
 import { savePassphrase } from '../../src/store/sms/passphraseThunks';
 import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
+import { createButton, createCheckbox } from '../simulatorControls';
 
 const DEMO_PASSPHRASE = 'blue42';
 const HOME_NUMBER = '+12025550143';
@@ -28,31 +29,18 @@ function getSmsSection(device: FakeDevice): SimulatorSection {
     ].join('\n'),
     controls: [
       ...senderControls,
-      {
-        type: 'checkbox',
-        label: 'Replies fail',
-        isChecked: smsGateway.shouldFailSends,
-        onChange: (shouldFail) => (smsGateway.shouldFailSends = shouldFail),
-      },
-      {
-        type: 'button',
-        label: 'Lose the passphrase',
-        onPress: () => keystore.deleteEntry('smsPassphrase'),
-      },
-      {
-        type: 'button',
-        label: 'Corrupt the contacts (then restart)',
-        onPress: () => keyValueStorage.entries.set('lapwing.sms', '{'),
-      },
+      createCheckbox('Replies fail', smsGateway, 'shouldFailSends'),
+      createButton('Lose the passphrase', () => keystore.deleteEntry('smsPassphrase')),
+      createButton('Corrupt the contacts (then restart)', () =>
+        keyValueStorage.entries.set('lapwing.sms', '{'),
+      ),
     ],
   };
 }
 
 export const smsPreview: PreviewFeature = {
-  addDemoData: async ({ clock, platform, smsGateway }, { dispatch }) => {
-    if (platform === 'ios') {
-      return;
-    }
+  isAndroidOnly: true,
+  addDemoData: async ({ clock, smsGateway }, { dispatch }) => {
     clock.wallTimeMs -= 3 * DAY_MS;
     await dispatch(savePassphrase(DEMO_PASSPHRASE));
     dispatch(saveContact({ label: 'Home', phoneText: HOME_NUMBER }));
@@ -63,5 +51,5 @@ export const smsPreview: PreviewFeature = {
     );
     smsGateway.sentMessages = [];
   },
-  getSimulatorSections: (device) => (device.platform === 'ios' ? [] : [getSmsSection(device)]),
+  getSimulatorSections: (device) => [getSmsSection(device)],
 };

@@ -11,16 +11,16 @@ import type { FakeDevice } from '../../test/fakes/fakeDevice';
 import type { FakeMedia } from '../../test/fakes/fakeGallery';
 import { connectBrowserMedia } from '../browserMedia';
 import { drawLandscape } from '../drawLandscape';
-import type { PreviewFeature, SimulatorControl, SimulatorSection } from '../previewFeature';
+import type { PreviewFeature, SimulatorSection } from '../previewFeature';
+import { createButton, createCheckbox, waitWhile } from '../simulatorControls';
 
-const SLOW_OPERATION_MS = 400;
 const CAPACITY_BYTES = 64 * 1024 ** 3;
 const DEMO_DOCUMENTS = [
   { name: 'Insurance claim.txt', text: 'Claim 20417: cracked screen, reported on 3 March.' },
   { name: 'Flat inventory.txt', text: 'Two keys, one fob, meter reading 48210.' },
 ];
 
-const storageFaults = { isSlow: false, isFailing: false };
+const storageFaults = { isHanging: false, isFailing: false };
 let demoBackupCode: string | null = null;
 
 function createMedia(firstSeed: number, count: number): FakeMedia[] {
@@ -57,15 +57,6 @@ function copyVaultToArchive(files: Map<string, Uint8Array>): void {
   }
 }
 
-function createCheckbox<Key extends string>(
-  label: string,
-  target: Record<NoInfer<Key>, boolean>,
-  key: Key,
-): SimulatorControl {
-  const onChange = (isChecked: boolean): boolean => (target[key] = isChecked);
-  return { type: 'checkbox', label, isChecked: target[key], onChange };
-}
-
 function getVaultSection(device: FakeDevice): SimulatorSection {
   const { externalFiles, gallery, privateFiles } = device;
   const backupUris = listBackupUris(device);
@@ -77,43 +68,23 @@ function getVaultSection(device: FakeDevice): SimulatorSection {
       demoBackupCode && `Code of the demo backup: ${demoBackupCode}`,
     ].join('\n'),
     controls: [
-      {
-        type: 'button',
-        label: 'Take 150 photos',
-        onPress: () => createMedia(100, 150).forEach((media) => gallery.addAsset(media)),
-      },
-      {
-        type: 'button',
-        label: 'Damage a vault item',
-        onPress: () => damageLastContent(privateFiles.files),
-      },
-      {
-        type: 'button',
-        label: 'Damage the backup',
-        onPress: () => damageLastContent(externalFiles.files),
-      },
-      {
-        type: 'button',
-        label: 'Delete older backups',
-        onPress: () =>
-          Promise.all(backupUris.slice(0, -1).map((uri) => externalFiles.deleteEntry(uri))),
-      },
-      {
-        type: 'button',
-        label: 'Add an old vault',
-        onPress: () => copyVaultToArchive(privateFiles.files),
-      },
-      {
-        type: 'button',
-        label: 'Edit the newest photo',
-        onPress: () =>
-          gallery.assets
-            .slice(0, 1)
-            .forEach(({ id }) => externalFiles.files.set(id, drawLandscape(99))),
-      },
+      createButton('Take 150 photos', () =>
+        createMedia(100, 150).forEach((media) => gallery.addAsset(media)),
+      ),
+      createButton('Damage a vault item', () => damageLastContent(privateFiles.files)),
+      createButton('Damage the backup', () => damageLastContent(externalFiles.files)),
+      createButton('Delete older backups', () =>
+        Promise.all(backupUris.slice(0, -1).map((uri) => externalFiles.deleteEntry(uri))),
+      ),
+      createButton('Add an old vault', () => copyVaultToArchive(privateFiles.files)),
+      createButton('Edit the newest photo', () =>
+        gallery.assets
+          .slice(0, 1)
+          .forEach(({ id }) => externalFiles.files.set(id, drawLandscape(99))),
+      ),
       createCheckbox('Gallery deletion allowed', gallery, 'isDeletionAllowed'),
       createCheckbox('Limited photo access', gallery, 'hasLimitedAccess'),
-      createCheckbox('Files are slow', storageFaults, 'isSlow'),
+      createCheckbox('Files hang', storageFaults, 'isHanging'),
       createCheckbox('Files fail', storageFaults, 'isFailing'),
       {
         type: 'checkbox',
@@ -136,9 +107,7 @@ export const vaultPreview: PreviewFeature = {
       if (storageFaults.isFailing) {
         throw new Error(`EIO: ${operation} of path ${path} failed`);
       }
-      if (storageFaults.isSlow) {
-        await new Promise((resolve) => setTimeout(resolve, SLOW_OPERATION_MS));
-      }
+      await waitWhile(() => storageFaults.isHanging);
     };
   },
   addDemoData: async ({ clock, documentPicker, gallery }, { dispatch }) => {

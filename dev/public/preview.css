@@ -47,8 +47,10 @@ body {
   margin: 0 0 4px;
   font-size: 20px;
 }
-.simulator h2 {
-  margin: 0 0 8px;
+.simulator summary {
+  padding: 7px 0;
+  font-weight: 700;
+  cursor: pointer;
   font-size: 11px;
   letter-spacing: 0.6px;
   text-transform: uppercase;
@@ -58,11 +60,14 @@ body {
   margin: 0 0 8px;
   white-space: pre-line;
 }
-.simulator section {
-  margin-bottom: 8px;
-  padding: 12px;
-  border-radius: 14px;
+.simulator details {
+  margin-bottom: 4px;
+  padding: 0 12px;
+  border-radius: 10px;
   background: #fff;
+}
+.simulator details[open] {
+  padding-bottom: 12px;
 }
 .simulator .controls {
   display: flex;

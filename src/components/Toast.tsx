@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
 
 import AppText from './AppText';
+import { usePorts } from '../hooks/usePorts';
 import { useThemedStyles } from '../hooks/useThemedStyles';
 import type { Palette } from '../theme/palette';
 import { radius, spacing } from '../theme/spacing';
@@ -16,17 +17,23 @@ const BOTTOM_OFFSET = 76;
 
 export default function Toast({ message, onDismiss }: Props): ReactElement | null {
   const styles = useThemedStyles(createStyles);
+  const { scheduler } = usePorts();
+  const dismissToast = useEffectEvent(onDismiss);
+  useEffect(() => {
+    if (message !== null) {
+      return scheduler.scheduleTask(TOAST_DURATION_MS, () => dismissToast());
+    }
+  }, [message, scheduler]);
+
   if (message === null) {
     return null;
   }
   return (
     <Portal>
-      {/* The key restarts the timeout for a new message. */}
       <Snackbar
-        key={message}
         visible
         elevation={0}
-        duration={TOAST_DURATION_MS}
+        duration={Infinity}
         onDismiss={onDismiss}
         wrapperStyle={styles.wrapper}
         style={styles.toast}

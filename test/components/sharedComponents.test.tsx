@@ -17,10 +17,12 @@ import SliderRow from '../../src/components/SliderRow';
 import SwitchRow from '../../src/components/SwitchRow';
 import TextField from '../../src/components/TextField';
 import Toast from '../../src/components/Toast';
+import { PortsContext } from '../../src/hooks/usePorts';
 import { i18n } from '../../src/i18n';
 import { alarmPalette } from '../../src/theme/palette';
 import PaletteScope from '../../src/theme/PaletteScope';
 import ThemeProvider from '../../src/theme/ThemeProvider';
+import { FakeClock } from '../fakes/fakeClock';
 
 function Providers({ children }) {
   return (
@@ -217,9 +219,14 @@ describe('sheets and dialogs', () => {
 describe('Toast', () => {
   it('dismisses itself after its timeout', async () => {
     const onDismiss = jest.fn();
-    await renderComponent(<Toast message="Saved" onDismiss={onDismiss} />);
+    const scheduler = new FakeClock();
+    await renderComponent(
+      <PortsContext value={{ scheduler }}>
+        <Toast message="Saved" onDismiss={onDismiss} />
+      </PortsContext>,
+    );
 
-    await act(() => jest.advanceTimersByTimeAsync(6000));
+    await act(() => scheduler.advanceTime(5000));
 
     expect(onDismiss).toHaveBeenCalledTimes(1);
   });

@@ -7,15 +7,19 @@ test('the alarms can be armed from their tab', async ({ preview }) => {
   await preview.pressControl('switch', 'Charger alarm');
   await preview.checkScreen('anti-theft-not-charging', 'Plug in the charger first');
   await preview.pressButton('OK');
+  await preview.advanceTime(2);
   await preview.pressSimulatorButton('Clap three times');
+  await preview.advanceTime(5);
   await preview.checkScreen('alarm-clap', 'Lapwing heard three claps');
   await preview.pressButton('Stop alarm');
   await preview.setSimulatorCheckbox('Sensors deliver', false);
   await preview.setSimulatorCheckbox('overlay', false);
   await preview.setSimulatorCheckbox('Alarms muted', true);
+  await preview.advanceTime(8);
   await preview.checkScreen('anti-theft-faults', 'Clap to find will not ring');
   await preview.setSimulatorCheckbox('Alarms muted', false);
   await preview.pressControl('switch', 'Motion alarm');
+  await preview.advanceTime(3);
   await preview.checkScreen('anti-theft-countdown', 'Set your phone down');
 });
 
@@ -42,6 +46,7 @@ test('an alarm can be customized', async ({ preview }) => {
   await preview.checkScreen('alarm-settings', 'Move the phone to try it');
   await preview.pressSimulatorButton('Skip 10 s');
   await preview.pressSimulatorButton('Move the phone');
+  await preview.advanceTime(1);
   await preview.checkScreen('alarm-settings-meter', 'That would set off the alarm');
   await preview.pressButton(/^Siren/);
   await preview.pressControl('radio', 'Klaxon');

@@ -68,6 +68,7 @@ test('a locked app asks for its pattern or the PIN', async ({ preview }) => {
   await dragPattern(preview, DEMO_DOTS);
   await expect(preview.getText('Browser is open')).toBeVisible();
 
+  await preview.advanceTime(2);
   await preview.pressSimulatorButton('Screen off and on');
   await preview.pressButton('Use Lapwing PIN');
   await preview.checkScreen('appLock-promptPin', 'Enter your Lapwing PIN');

@@ -6,7 +6,6 @@ async function openBattery(preview: Preview) {
 }
 
 test('a week of battery use can be reviewed', async ({ preview }) => {
-  await preview.page.clock.setSystemTime(new Date().setHours(14, 41));
   await preview.openDemo();
   await openBattery(preview);
   await preview.checkScreen('battery', /^About \d+ hours left$/);
@@ -40,8 +39,7 @@ test('the battery screen starts without a history', async ({ preview }) => {
   await preview.openDemo();
   await preview.setSimulatorCheckbox('notifications', false);
   await preview.pressSimulatorButton('Erase the battery history');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await openBattery(preview);
   await preview.checkScreen('battery-empty', 'Permission needed');
   await preview.pressButton('Allow');

@@ -45,8 +45,7 @@ test('a course can be completed after a failed quiz', async ({ preview }) => {
 test('the overview says when every course is finished', async ({ preview }) => {
   await preview.openDemo();
   await preview.pressSimulatorButton('Finish every course at the next start');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await preview.openTab('More');
   await preview.pressButton(/^Courses/);
   await preview.checkScreen('courses-all-complete', 'You finished every course');

@@ -5,10 +5,6 @@ async function openHardwareMonitor(preview: Preview) {
   await preview.pressButton(/^Hardware Monitor/);
 }
 
-async function scrollToTop(preview: Preview, text: string | RegExp) {
-  await preview.getText(text).evaluate((element) => element.scrollIntoView({ block: 'start' }));
-}
-
 test('a week of camera and microphone use can be reviewed', async ({ preview }) => {
   await preview.openDemo();
   await openHardwareMonitor(preview);
@@ -19,7 +15,7 @@ test('a week of camera and microphone use can be reviewed', async ({ preview }) 
   await expect(preview.simulator).toContainText('settings of com.example.flashlightpro');
   await preview.pressSimulatorButton('Record 11 times');
   await expect(preview.simulator).toContainText('An app keeps using the camera or microphone');
-  await scrollToTop(preview, /^Flagged$/);
+  await preview.scrollToText(/^Flagged$/, 'start');
   await preview.checkScreen('hardware-apps', '13 likely background uses');
   await preview.pressButton(/^Unknown app/);
   await preview.checkScreen('hardware-explanation', 'Likely, never certain');
@@ -27,15 +23,14 @@ test('a week of camera and microphone use can be reviewed', async ({ preview }) 
   await preview.pressSimulatorButton('Unknown app records');
   await preview.pressSimulatorButton('Camera app takes a photo');
   await preview.pressControl('radio', 'History');
-  await scrollToTop(preview, /^Today$/);
+  await preview.scrollToText(/^Today$/, 'start');
   await preview.checkScreen('hardware-history', 'Likely, on screen');
 });
 
 test('monitoring starts without a history', async ({ preview }) => {
   await preview.openDemo();
   await preview.pressSimulatorButton('Erase the sensor history');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await openHardwareMonitor(preview);
   await preview.checkScreen('hardware-off', 'No history yet');
   await preview.setSimulatorCheckbox('usageAccess', false);
@@ -49,5 +44,6 @@ test('monitoring starts without a history', async ({ preview }) => {
   await preview.pressButton(/^Hardware Monitor/);
   await preview.checkScreen('hardware-error', 'Some apps could not be read');
   await preview.pressSimulatorButton('System stops monitoring');
+  await preview.advanceTime(3);
   await preview.checkScreen('hardware-stopped', 'Monitoring has stopped');
 });

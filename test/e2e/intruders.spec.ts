@@ -82,8 +82,7 @@ test('a full gallery says so', async ({ preview }) => {
   await preview.pressSimulatorButton('Corrupt intruder photos');
   await preview.pressSimulatorButton('Fill Intruders (then restart)');
   await preview.simulator.getByText('200 stored').waitFor();
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
 
   await openIntruders(preview);
 
@@ -102,8 +101,7 @@ test('a full gallery says so', async ({ preview }) => {
 test('a gallery that cannot be listed loads at the next try', async ({ preview }) => {
   await preview.openDemo();
   await preview.setSimulatorCheckbox('Photo list fails', true);
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await openIntruders(preview);
   await preview.checkScreen('intruders-unlistable', 'The photos can’t be listed');
 

@@ -5,9 +5,11 @@ test('the warning explains each kind of threat', async ({ preview }) => {
   await preview.pressSimulatorButton('Open in the browser');
   await preview.checkScreen('link-warning', 'This site is an imitation');
   await preview.pressButton('Go back');
+  await preview.advanceTime(3);
   await preview.pressSimulatorButton('Show link in a chat');
   await preview.checkScreen('link-warning-message', 'A link in WhatsApp');
   await preview.pressButton('Go back');
+  await preview.advanceTime(3);
   await preview.submitSimulatorText(
     'Open in the browser',
     `${'customer-service-centre.'.repeat(4)}parcel-redelivery.example`,
@@ -18,6 +20,7 @@ test('the warning explains each kind of threat', async ({ preview }) => {
   await preview.pressSimulatorButton('Redirect four times');
   await expect(preview.getText('This link hid where it leads')).toBeVisible();
   await preview.pressButton('Proceed anyway');
+  await preview.advanceTime(1);
   await expect(preview.getText('Recent activity')).toBeVisible();
 });
 
@@ -25,6 +28,7 @@ test('the blocked list stops at its limit', async ({ preview }) => {
   await preview.openDemo();
   await preview.pressSimulatorButton('Fill the blocked links');
   await preview.pressButton('Go back');
+  await preview.advanceTime(3);
   await preview.openTab('More');
   await preview.pressButton(/Link Protection/);
   await preview.checkScreen('links-blocked-full', 'Blocked (150)');

@@ -16,11 +16,15 @@ const SCREEN_SIZES = [
   { width: 390, height: 844 },
 ];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
-const LAYOUT_DELAY_MS = 250;
+/** Exceeds the duration of every transition. */
+const TRANSITION_TIMEOUT_MS = 250;
 
 type Role = Parameters<Locator['getByRole']>[0];
 
-/** The preview page: the app in its frame, and the simulator panel beside it. */
+/**
+ * The preview page: the app in its frame, and the simulator panel beside it. The phone's clock
+ * starts at a fixed date and moves only in `advanceTime`, so no flow depends on the machine's speed.
+ */
 export class Preview {
   readonly phone: FrameLocator;
   readonly simulator: Locator;
@@ -31,8 +35,11 @@ export class Preview {
   }
 
   async openFreshInstall(query = '') {
-    await this.page.goto(`/?${query}`, { timeout: 0 });
-    await this.simulator.getByRole('heading', { level: 1 }).waitFor({ timeout: 120_000 });
+    await this.page.goto(`/?clock=manual&${query}`, { timeout: 0 });
+    await this.simulator.getByRole('heading', { level: 1 }).waitFor({ timeout: 0 });
+    await this.simulator
+      .locator('details')
+      .evaluateAll((sections) => sections.forEach((section) => section.setAttribute('open', '')));
   }
 
   /** Opens the demo data and unlocks the app. */
@@ -40,6 +47,8 @@ export class Preview {
     await this.openFreshInstall(`data=demo&os=${platform}`);
     await this.enterPin();
     await this.getText('Recent activity').waitFor();
+    // The clap alarm counts as armed after its first audio.
+    await this.advanceTime(1);
   }
 
   getText(text: string | RegExp) {
@@ -71,12 +80,33 @@ export class Preview {
   }
 
   async setSimulatorCheckbox(name: string, isChecked: boolean) {
-    await this.simulator.getByRole('checkbox', { name, exact: true }).setChecked(isChecked);
+    const checkbox = this.simulator.getByRole('checkbox', { name, exact: true });
+    // The panel shows a change made by the app only after its next refresh.
+    await expect(checkbox).toBeChecked({ checked: !isChecked });
+    await checkbox.setChecked(isChecked);
   }
 
   async submitSimulatorText(name: string, text: string) {
     await this.simulator.getByRole('textbox', { name, exact: true }).fill(text);
     await this.pressSimulatorButton(name);
+  }
+
+  async advanceTime(seconds: number) {
+    for (let elapsedSeconds = 0; elapsedSeconds < seconds; elapsedSeconds += 1) {
+      await this.pressSimulatorButton('Skip 1 s');
+    }
+  }
+
+  /** Starts a new process and unlocks the app. */
+  async restartApp() {
+    await this.pressSimulatorButton('Restart the app’s process');
+    await this.enterPin();
+  }
+
+  async scrollToText(text: string | RegExp, block: ScrollLogicalPosition = 'center') {
+    await this.getText(text).evaluate((element, options) => element.scrollIntoView(options), {
+      block,
+    });
   }
 
   /** Expects `expectedText` on screen; then runs axe, or saves pictures named `screenName`. */
@@ -90,8 +120,17 @@ export class Preview {
     }
   }
 
+  private async waitForTransitions() {
+    await this.page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+    // A busy page may not have drawn a frame during the timeout.
+    await this.page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
+  }
+
   private async checkAccessibility(screenName: string) {
-    await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+    await this.waitForTransitions();
     const { violations } = await new AxeBuilder({ page: this.page })
       .setLegacyMode()
       .include(['.phone', '#root'])
@@ -109,7 +148,7 @@ export class Preview {
       await frame.evaluate((element, value) => element.setAttribute('style', value), style);
       for (const colorScheme of COLOR_SCHEMES) {
         await this.page.emulateMedia({ colorScheme });
-        await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+        await this.waitForTransitions();
         await frame.screenshot({
           path: `${SCREENSHOT_DIRECTORY}/${screenName}.${width}.${colorScheme}.png`,
         });

@@ -6,8 +6,7 @@ test('the Privacy tab counts only protection that works', async ({ preview }) =>
   await preview.checkScreen('privacy', 'To review');
 
   await preview.pressSimulatorButton('Erase the sensor history');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await preview.openTab('Privacy');
   await preview.checkScreen('privacy-monitorOff', 'Not checked');
 

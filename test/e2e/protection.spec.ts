@@ -1,13 +1,8 @@
 import { expect, test, type Preview } from './preview';
 
 async function scrollAndCheck(preview: Preview, screenName: string, text: string | RegExp) {
-  await preview.getText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await preview.scrollToText(text);
   await preview.checkScreen(screenName, text);
-}
-
-async function restartApp(preview: Preview) {
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
 }
 
 test('a stopped feature is found from Home and fixed', async ({ preview }) => {
@@ -19,6 +14,7 @@ test('a stopped feature is found from Home and fixed', async ({ preview }) => {
   await preview.pressButton('Back');
   await preview.setSimulatorCheckbox('Made by Xiaomi', true);
   await preview.setSimulatorCheckbox('camera', false);
+  await preview.advanceTime(3);
   await scrollAndCheck(preview, 'home-not-working', 'The camera is not allowed');
   await preview.pressButton('Fix');
   await preview.checkScreen('protection-permission', 'Not working: Intruder photos');
@@ -40,7 +36,7 @@ test('Home reports activity and storage faults', async ({ preview }) => {
   await preview.checkScreen('activity-full', /^\d+ events$/);
   await preview.pressSimulatorButton('Corrupt the event log');
   await preview.setSimulatorCheckbox('Storage full', true);
-  await restartApp(preview);
+  await preview.restartApp();
   await expect(preview.getText('Changes are not being saved')).toBeVisible();
   await preview.checkScreen('home-storage', 'Some saved data can’t be read');
   await preview.setSimulatorCheckbox('Storage full', false);

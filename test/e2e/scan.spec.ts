@@ -7,8 +7,7 @@ async function openResults(preview: Preview, platform = 'android') {
 
 async function resetScanResults(preview: Preview) {
   await preview.pressSimulatorButton('Erase the scan results');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
   await preview.openTab('Scan');
 }
 

@@ -95,8 +95,7 @@ test('a full contact list refuses another contact', async ({ preview }) => {
 test('an unreadable contact list says that commands do not work', async ({ preview }) => {
   await preview.openDemo();
   await preview.pressSimulatorButton('Corrupt the contacts (then restart)');
-  await preview.pressSimulatorButton('Restart the app’s process');
-  await preview.enterPin();
+  await preview.restartApp();
 
   await preview.openTab('Anti-Theft');
 

@@ -32,10 +32,10 @@ test('the owner hides, views and unhides photos', async ({ preview }) => {
     await preview.pressControl('checkbox', name);
   }
   await preview.checkScreen('vault-picker', 'Choose what to hide');
-  await preview.setSimulatorCheckbox('Files are slow', true);
+  await preview.setSimulatorCheckbox('Files hang', true);
   await preview.pressButton('Add 3 items');
   await preview.checkScreen('vault-progress', /Encrypting \d of 3/);
-  await preview.setSimulatorCheckbox('Files are slow', false);
+  await preview.setSimulatorCheckbox('Files hang', false);
   await preview.checkScreen('vault-originals', 'Delete 3 originals?');
   await confirmDeletion(preview);
   await expect(preview.simulator).toContainText('Gallery assets: 11');
@@ -140,9 +140,9 @@ test('the vault explains each failure', async ({ preview }) => {
   await preview.pressButton('OK');
   await preview.checkScreen('vault-error', 'The vault didn’t open');
   await preview.setSimulatorCheckbox('Files fail', false);
-  await preview.setSimulatorCheckbox('Files are slow', true);
+  await preview.setSimulatorCheckbox('Files hang', true);
   await preview.pressButton('Try again');
   await preview.checkScreen('vault-loading', /^Encrypted$/);
-  await preview.setSimulatorCheckbox('Files are slow', false);
+  await preview.setSimulatorCheckbox('Files hang', false);
   await expect(preview.getText(GRID_TEXT)).toBeVisible();
 });
