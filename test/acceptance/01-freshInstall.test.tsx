@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterPin, pressButton, renderApp } from '../support/renderApp';
+import { enterPin, openTab, pressButton, renderApp } from '../support/renderApp';
 import { createTestDevice, launchApp } from '../support/startApp';
 
 const PERMISSION_STEP_COUNT = 8;
@@ -27,9 +27,46 @@ describe('a fresh install onboarded with PIN 4821', () => {
     expect(screen.queryByText(/No PIN or password/)).toBeNull();
   });
 
-  it('has an empty activity list', async () => {
+  it.each([
+    ['events', 'Home', 'Nothing has happened yet'],
+    ['trusted contacts', 'Anti-Theft', 'Reach this phone if it is lost'],
+    ['scan results', 'Scan', 'Check this phone'],
+  ])('has no %s', async (_listName, tabName, expectedText) => {
     await completeOnboarding();
 
-    expect(screen.getByText('Nothing has happened yet')).toBeOnTheScreen();
+    await openTab(tabName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['interruptions', 'Home', /^Protection status/, 'None recorded'],
+    ['locked apps', 'Privacy', /^App Lock/, /^0 of \d+ apps? locked$/],
+    ['vault items', 'Privacy', /^Vault/, 'Nothing hidden yet'],
+    ['sensor uses', 'Privacy', /^Hardware Monitor/, 'No history yet'],
+    ['blocked links', 'More', /^Link Protection/, 'Blocked (0)'],
+    ['allowed sites', 'More', /^Link Protection/, 'Allowed (0)'],
+    ['blocked messages', 'More', /^Spam Filter/, 'Blocked (0)'],
+    ['spam rules', 'More', /^Spam Filter/, 'Rules (0)'],
+    ['intruder photos', 'More', /^Intruders/, 'No intruder photos'],
+    ['battery samples', 'More', /^Battery/, 'No drain measured yet'],
+    ['completed lessons', 'More', /^Courses/, 'Start learning'],
+  ])('has no %s', async (_listName, tabName, rowName, expectedText) => {
+    await completeOnboarding();
+    await openTab(tabName);
+
+    await pressButton(rowName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('has no protected apps', async () => {
+    await completeOnboarding();
+    await openTab('Privacy');
+    await pressButton(/^Uninstall Guard/);
+
+    await pressButton('Choose apps');
+
+    expect(screen.getByText('0 apps chosen')).toBeOnTheScreen();
   });
 });

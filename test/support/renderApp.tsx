@@ -1,7 +1,12 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { flushPromises, type TestApp } from './startApp';
 import App from '../../App';
+
+/** The tab navigator updates its state this long after a transition ends. */
+const TAB_UPDATE_DELAY_MS = 32;
 
 /** Runs a device event or clock advance, and waits until the screens have caught up. */
 export async function runAndSettle(action: () => unknown = () => {}) {
@@ -37,8 +42,11 @@ export function pressRadio(name: string | RegExp) {
   return pressByRole('radio', name);
 }
 
-export function openTab(name: string) {
-  return pressByRole('tab', name);
+export async function openTab(name: string) {
+  await pressByRole('tab', name);
+  // The first timeout outlasts the mocked transition. Timers fire in order, even on a slow machine.
+  await act(() => setTimeout(TAB_UPDATE_DELAY_MS));
+  await act(() => setTimeout(TAB_UPDATE_DELAY_MS));
 }
 
 export async function enterPin(pin: string) {
