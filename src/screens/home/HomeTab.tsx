@@ -60,9 +60,6 @@ export default function HomeTab(): ReactElement {
       <StorageBanner />
       <ProtectionBanner />
       <ScoreCard />
-      <ListGroup>
-        <ProtectionRow />
-      </ListGroup>
       <SectionHeading title={t('home.alarms')} note={t('home.armedCount', { count: armedCount })} />
       <View style={styles.shortcuts}>
         {SENSOR_MODES.map((mode) => (
@@ -89,6 +86,9 @@ export default function HomeTab(): ReactElement {
             subtitle={t('events.emptyMessage')}
           />
         )}
+      </ListGroup>
+      <ListGroup>
+        <ProtectionRow />
       </ListGroup>
     </Screen>
   );
