@@ -8,7 +8,7 @@ import { usePulse } from '../hooks/usePulse';
 import type { IconName } from '../theme/icons';
 import type { Palette, Tone } from '../theme/palette';
 
-export type RingTone = Tone | 'accent';
+type RingTone = Tone | 'accent';
 
 type Props = {
   size: number;

@@ -24,7 +24,8 @@ type Props = RowContent & {
   control?: ReactNode;
 };
 
-const MIN_TEXT_WIDTH = 96;
+/** In dp. It fits a title's word of 14 letters. */
+const MIN_TEXT_WIDTH = 116;
 
 /** In dp at normal text size. With large text on a narrow display, the icon would split words. */
 const MIN_WINDOW_WIDTH_FOR_ICON = 220;

@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from './useAppStore';
 import { useRemainingSeconds } from './useRemainingSeconds';
+import { SECOND_MS } from '../constants/time';
 import { getRemainingLockoutMs } from '../services/credential/lockout';
 import { selectIsAlarmSounding } from '../store/alarms/alarmSelectors';
 import { selectFailureRecords, type AttemptCounter } from '../store/attempts/attemptsSlice';
+import { formatTimer } from '../utils/formatTimer';
 
 /** Returns the running "Try again in 0:30" text while `counter` is locked out; otherwise null. */
 export function useLockoutMessage(counter: AttemptCounter): string | null {
@@ -15,6 +17,5 @@ export function useLockoutMessage(counter: AttemptCounter): string | null {
   if (seconds === 0) {
     return null;
   }
-  const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  return t('credential.lockedOut', { time });
+  return t('credential.lockedOut', { time: formatTimer(seconds * SECOND_MS) });
 }

@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'safe' | 'unknown' | 'dangerous' | 'information';
 
-export type ToneColors = {
+type ToneColors = {
   /** Text and icons, on `tint`, a card or the background. */
   text: string;
   tint: string;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAppLockStatus } from '../../store/appLock/appLockSelectors';
 import ListRow from '../ListRow';
-import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
+import PermissionNeededCaption from '../permissions/PermissionNeededCaption';
 
 export default function AppLockRow(): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
 import { selectUninstallGuard } from '../../store/appLock/uninstallGuardSlice';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
-import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
+import PermissionNeededCaption from '../permissions/PermissionNeededCaption';
 
 export default function UninstallGuardRow(): ReactElement {
   const { t } = useTranslation();

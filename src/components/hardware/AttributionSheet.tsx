@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BACKGROUND_USE_THRESHOLD } from '../../services/hardware/sensorHistory';
-import BottomSheet from '../BottomSheet';
 import Button from '../Button';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
+import ExplanationSheet from '../ExplanationSheet';
 
 type Props = { isVisible: boolean; onOpenSettings: () => void; onDismiss: () => void };
 
@@ -16,35 +14,26 @@ const TOPICS = [
   { name: 'exact', icon: 'time-outline' },
 ] as const;
 
-export default function ExplanationSheet({
-  isVisible,
-  onOpenSettings,
-  onDismiss,
-}: Props): ReactElement {
+export default function AttributionSheet({ onOpenSettings, ...sheetProps }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet
-      isVisible={isVisible}
+    <ExplanationSheet
+      {...sheetProps}
       title={t('hardware.explanation.title')}
-      onDismiss={onDismiss}
-    >
-      <ListGroup>
-        {TOPICS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`hardware.explanation.${name}.title`)}
-            subtitle={t(`hardware.explanation.${name}.message`, {
-              threshold: BACKGROUND_USE_THRESHOLD,
-            })}
-          />
-        ))}
-      </ListGroup>
-      <Button
-        label={t('hardware.explanation.action')}
-        icon="open-outline"
-        onPress={onOpenSettings}
-      />
-    </BottomSheet>
+      rows={TOPICS.map(({ name, icon }) => ({
+        icon,
+        title: t(`hardware.explanation.${name}.title`),
+        subtitle: t(`hardware.explanation.${name}.message`, {
+          threshold: BACKGROUND_USE_THRESHOLD,
+        }),
+      }))}
+      action={
+        <Button
+          label={t('hardware.explanation.action')}
+          icon="open-outline"
+          onPress={onOpenSettings}
+        />
+      }
+    />
   );
 }

@@ -11,7 +11,7 @@ import {
 import type { Tone } from '../../theme/palette';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
-import PermissionNeededCaption from '../privacy/PermissionNeededCaption';
+import PermissionNeededCaption from '../permissions/PermissionNeededCaption';
 
 const STATUS_TONES: Record<MonitorStatus, Tone> = {
   off: 'neutral',

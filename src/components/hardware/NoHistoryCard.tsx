@@ -1,41 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { monitorToggled, selectIsMonitorEnabled } from '../../store/hardware/hardwareSlice';
-import { spacing } from '../../theme/spacing';
-import AppText from '../AppText';
-import Button from '../Button';
-import Card from '../Card';
-import IconTile from '../IconTile';
+import EmptyCard from '../EmptyCard';
 
 export default function NoHistoryCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(selectIsMonitorEnabled);
   return (
-    <Card>
-      <View style={styles.icons}>
-        <IconTile icon="videocam-outline" size={48} />
-        <IconTile icon="mic-outline" size={48} />
-      </View>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading" isCentered>
-          {t('hardware.intro.title')}
-        </AppText>
-        <AppText variant="smallBody" isMuted isCentered>
-          {t('hardware.intro.message')}
-        </AppText>
-      </View>
-      {!isEnabled && (
-        <Button label={t('hardware.intro.action')} onPress={() => dispatch(monitorToggled(true))} />
-      )}
-    </Card>
+    <EmptyCard
+      icon="videocam-outline"
+      title={t('hardware.intro.title')}
+      message={t('hardware.intro.message')}
+      actionLabel={isEnabled ? undefined : t('hardware.intro.action')}
+      onAction={() => dispatch(monitorToggled(true))}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  icons: { flexDirection: 'row', justifyContent: 'center', gap: spacing.small },
-  texts: { gap: spacing.tiny },
-});

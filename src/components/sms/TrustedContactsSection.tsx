@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import CommandSettings from './CommandSettings';
 import ContactRow from './ContactRow';
 import ContactSheet from './ContactSheet';
-import NoContactsCard from './NoContactsCard';
+import EmptyCard from '../EmptyCard';
 import PassphraseBanner from './PassphraseBanner';
 import SmsPermissionNeeded from './SmsPermissionNeeded';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -51,7 +51,14 @@ export default function TrustedContactsSection(): ReactElement {
       {storageStatus === 'writeFailed' && <StorageBanner />}
       <SmsPermissionNeeded />
       {contacts.length === 0 ? (
-        <NoContactsCard onAdd={() => setIsAdding(true)} />
+        <EmptyCard
+          icon="people-outline"
+          title={t('sms.contacts.emptyTitle')}
+          message={t('sms.contacts.emptyMessage')}
+          actionIcon="add"
+          actionLabel={t('sms.contacts.addFirst')}
+          onAction={() => setIsAdding(true)}
+        />
       ) : (
         <PassphraseBanner onSetPassphrase={() => navigation.navigate('SmsCommands')} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { formatPlaybackTime } from './formatPlaybackTime';
+import { formatTimer } from '../../utils/formatTimer';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { VaultItem } from '../../services/vault/vaultItem';
@@ -52,7 +52,7 @@ export default function MediaTile({
               maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
               style={styles.durationText}
             >
-              {formatPlaybackTime(media.durationMs)}
+              {formatTimer(media.durationMs)}
             </AppText>
           )}
         </View>

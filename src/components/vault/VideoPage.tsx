@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DocumentPage from './DocumentPage';
-import PageNotice from './PageNotice';
+import PageNotice from '../viewer/PageNotice';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { usePorts } from '../../hooks/usePorts';

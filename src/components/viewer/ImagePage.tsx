@@ -2,11 +2,10 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import PageNotice from './PageNotice';
 import { useImageUri } from './useImageUri';
 import ZoomableImage from './ZoomableImage';
 import { usePalette } from '../../hooks/usePalette';
-import { spacing } from '../../theme/spacing';
-import EmptyState from '../EmptyState';
 
 type Props = Omit<ComponentProps<typeof ZoomableImage>, 'uri' | 'onError'> & {
   imageId: string;
@@ -21,20 +20,18 @@ export default function ImagePage({ imageId, loadUri, ...imageProps }: Props): R
 
   if (image.status === 'loading') {
     return (
-      <View style={styles.notice}>
+      <View style={styles.spinner}>
         <ActivityIndicator size="large" aria-label={t('common.loading')} color={palette.text} />
       </View>
     );
   }
   if (image.status === 'damaged' || hasDecodingFailed) {
     return (
-      <View style={styles.notice}>
-        <EmptyState
-          icon="alert-circle-outline"
-          title={t('intruders.viewer.damagedTitle')}
-          message={t('intruders.viewer.damagedMessage')}
-        />
-      </View>
+      <PageNotice
+        icon="alert-circle-outline"
+        title={t('intruders.viewer.damagedTitle')}
+        message={t('intruders.viewer.damagedMessage')}
+      />
     );
   }
   return (
@@ -43,5 +40,5 @@ export default function ImagePage({ imageId, loadUri, ...imageProps }: Props): R
 }
 
 const styles = StyleSheet.create({
-  notice: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.large },
+  spinner: { flex: 1, justifyContent: 'center' },
 });

@@ -31,7 +31,7 @@ type Props<Item> = {
   onClose: () => void;
 };
 
-const VIEWPORT_CENTRE = { x: 0, y: 0 };
+const VIEWPORT_CENTER = { x: 0, y: 0 };
 
 /** A whole screen, always dark. It drops its pages, and so their plaintext, when the app locks. */
 export default function ImageViewer<Item extends { id: string }>({
@@ -106,7 +106,7 @@ export default function ImageViewer<Item extends { id: string }>({
               itemCount={items.length}
               scale={renderCustomPage(currentItem) === null ? zoom.scale : null}
               onIndexChange={onIndexChange}
-              onScaleChange={(scale) => setZoom(scaleAround(zoom, scale, VIEWPORT_CENTRE))}
+              onScaleChange={(scale) => setZoom(scaleAround(zoom, scale, VIEWPORT_CENTER))}
             />
             {footer}
           </>

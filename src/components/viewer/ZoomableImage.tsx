@@ -39,7 +39,7 @@ export default function ZoomableImage({
   const [imageSize, setImageSize] = useState<Size | null>(null);
   const displayedZoom = useSharedValue({ ...zoom });
   const isZoomed = zoom.scale > MIN_SCALE;
-  const centre = { x: viewport.width / 2, y: viewport.height / 2 };
+  const center = { x: viewport.width / 2, y: viewport.height / 2 };
 
   useEffect(() => {
     const targetZoom = clampToViewport(zoom, imageSize ?? viewport, viewport);
@@ -50,7 +50,7 @@ export default function ZoomableImage({
     .withTestId('pinch')
     .onChange(({ focalX, focalY, scaleChange }) => {
       const currentZoom = displayedZoom.get();
-      const focus = { x: focalX - centre.x, y: focalY - centre.y };
+      const focus = { x: focalX - center.x, y: focalY - center.y };
       displayedZoom.set(scaleAround(currentZoom, currentZoom.scale * scaleChange, focus));
     })
     .onEnd(() => scheduleOnRN(onZoomChange, { ...displayedZoom.get() }));
@@ -70,7 +70,7 @@ export default function ZoomableImage({
     .maxDistance(MAX_TAP_DISTANCE)
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      const focus = { x: x - centre.x, y: y - centre.y };
+      const focus = { x: x - center.x, y: y - center.y };
       onZoomChange(isZoomed ? INITIAL_ZOOM : scaleAround(INITIAL_ZOOM, DOUBLE_TAP_SCALE, focus));
     });
 

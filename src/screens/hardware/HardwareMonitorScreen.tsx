@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ExplanationSheet from '../../components/hardware/ExplanationSheet';
+import AttributionSheet from '../../components/hardware/AttributionSheet';
 import MonitorControls from '../../components/hardware/MonitorControls';
 import MonitorList from '../../components/hardware/MonitorList';
 import NoHistoryCard from '../../components/hardware/NoHistoryCard';
@@ -74,7 +74,7 @@ export default function HardwareMonitorScreen(): ReactElement {
         }
         onAppPress={handleAppPress}
       />
-      <ExplanationSheet
+      <AttributionSheet
         isVisible={isExplanationVisible}
         onOpenSettings={openPrivacySettings}
         onDismiss={() => setIsExplanationVisible(false)}
