@@ -9,6 +9,7 @@ import FindingLink from './FindingLink';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { usePalette } from '../../hooks/usePalette';
 import { MAX_SCORE, type ScoreRating } from '../../services/score/securityScore';
+import { selectIsOutageConfirmed } from '../../store/protection/protectionSlice';
 import { selectHasEveryCheckStatus, selectIsScanRunning } from '../../store/scan/scanSelectors';
 import { startFullScan } from '../../store/scan/scanThunks';
 import { selectFindings, selectSecurityScore } from '../../store/score/scoreSelectors';
@@ -42,16 +43,27 @@ function selectUnratedReason(state: RootState): keyof typeof UNRATED_KEYS {
   return selectHasEveryCheckStatus(state, 'neverRun') ? 'neverRun' : 'incomplete';
 }
 
+/** A high score is not rated safe while a problem that deducts no points is open. */
+function selectDisplayedRating(state: RootState): ScoreRating {
+  const { rating } = selectSecurityScore(state);
+  const hasUnscoredProblem =
+    selectIsOutageConfirmed(state) || selectFindings(state).some(({ points }) => points === 0);
+  return rating === 'safe' && hasUnscoredProblem ? 'warning' : rating;
+}
+
 export default function ScoreCard(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const palette = usePalette();
-  const { value, rating } = useAppSelector(selectSecurityScore, isEqual);
+  const { value } = useAppSelector(selectSecurityScore, isEqual);
+  const rating = useAppSelector(selectDisplayedRating);
+  const hasOutage = useAppSelector(selectIsOutageConfirmed);
   const findings = useAppSelector(selectFindings, isEqual);
   const unratedReason = useAppSelector(selectUnratedReason);
   const unratedKeys = rating === 'notScanned' ? UNRATED_KEYS[unratedReason] : null;
-  const headingKey = unratedKeys?.heading ?? 'home.score.nothingToFix';
+  const headingKey =
+    unratedKeys?.heading ?? (hasOutage ? 'home.score.outage' : 'home.score.nothingToFix');
   const onlyFinding = findings.length === 1 ? findings[0] : undefined;
   const ringColors: Record<ScoreRating, string> = {
     notScanned: palette.mutedGraphic,

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { HOUR_MS, SECOND_MS } from '../../../src/constants/time';
 import { linkProtectionToggled } from '../../../src/store/links/linksSlice';
+import { startFullScan } from '../../../src/store/scan/scanThunks';
 import { armAlarm, changePermission } from '../../support/protection';
 import { pressButton, renderApp, runAndSettle } from '../../support/renderApp';
 import { startApp, type TestApp } from '../../support/startApp';
@@ -26,6 +27,23 @@ describe('Home', () => {
     await pressButton('Fix');
 
     expect(screen.getByText('Not working: Intruder photos')).toBeTruthy();
+  });
+
+  it.each([
+    ['granted', 'Well protected'],
+    ['granted', 'Nothing to fix'],
+    ['denied', 'Needs attention'],
+    ['denied', 'Not fully protected'],
+  ])('with a full score and the camera %s says "%s"', async (status, expectedText) => {
+    const app = await startApp();
+    app.store.dispatch(linkProtectionToggled(true));
+    await app.store.dispatch(startFullScan());
+    await changePermission(app, 'camera', status);
+    await app.advanceTime(3 * SECOND_MS);
+
+    await renderApp(app);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('shows no banner for a limited feature', async () => {
