@@ -1,14 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import BottomSheet from '../BottomSheet';
-import Button from '../Button';
-import ButtonRow from '../ButtonRow';
-import ConfirmDialog from '../ConfirmDialog';
+import BottomSheet from './BottomSheet';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import ConfirmDialog from './ConfirmDialog';
 
 type Props = {
   title: string;
   hasChanges: boolean;
+  saveLabel?: string;
   onSave: () => void;
   onClose: () => void;
   /** Shown below the buttons. */
@@ -20,6 +21,7 @@ type Props = {
 export default function FormSheet({
   title,
   hasChanges,
+  saveLabel,
   onSave,
   onClose,
   footer,
@@ -34,7 +36,7 @@ export default function FormSheet({
         {children}
         <ButtonRow>
           <Button variant="secondary" label={t('common.cancel')} onPress={requestClose} />
-          <Button label={t('common.save')} onPress={onSave} />
+          <Button label={saveLabel ?? t('common.save')} onPress={onSave} />
         </ButtonRow>
         {footer}
       </BottomSheet>
@@ -42,10 +44,10 @@ export default function FormSheet({
         isVisible={isConfirmingDiscard}
         icon="create-outline"
         tone="unknown"
-        title={t('sms.discard.title')}
-        message={t('sms.discard.message')}
-        confirmLabel={t('sms.discard.confirm')}
-        cancelLabel={t('sms.discard.cancel')}
+        title={t('common.discard.title')}
+        message={t('common.discard.message')}
+        confirmLabel={t('common.discard.confirm')}
+        cancelLabel={t('common.discard.cancel')}
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 
-import TextField from '../TextField';
+import TextField from './TextField';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'value' | 'defaultValue' | 'onChangeText'> & {
   initialText: string;

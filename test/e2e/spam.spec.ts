@@ -44,7 +44,7 @@ test('spam filter with an empty log', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('More');
   await preview.pressButton(/Spam Filter/);
-  await preview.pressButton('Clear the list');
+  await preview.pressButton('Clear list');
   await preview.pressButton('Clear');
   await preview.getText('Nothing blocked').waitFor();
   await preview.pressControl('switch', /Text messages/);

@@ -23,13 +23,14 @@ function getHealthTone({ percent, reference }: BatteryHealth): Tone {
 }
 
 function createHealthMetric(health: BatteryHealth | null, t: TFunction): Metric {
+  if (health === null) {
+    return { icon: 'heart-outline', value: '–', label: t('battery.health.measuring') };
+  }
   return {
     icon: 'heart-outline',
-    tone: health ? getHealthTone(health) : 'neutral',
-    value: health
-      ? t('battery.health.value', { percent: health.percent })
-      : t('battery.health.measuring'),
-    label: t(`battery.health.labels.${health?.reference ?? 'rated'}`),
+    tone: getHealthTone(health),
+    value: t('battery.health.value', { percent: health.percent }),
+    label: t(`battery.health.labels.${health.reference}`),
   };
 }
 

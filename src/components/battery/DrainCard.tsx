@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { createDrainBar, createDrainLegend } from './drainBars';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -8,13 +7,11 @@ import { usePalette } from '../../hooks/usePalette';
 import { usePorts } from '../../hooks/usePorts';
 import { createDrainChart, type ChartRange } from '../../services/battery/drainChart';
 import { selectBatteryHistory } from '../../store/battery/batterySlice';
-import { spacing } from '../../theme/spacing';
 import { formatDecimal } from '../../utils/formatDecimal';
-import AppText from '../AppText';
 import Card from '../Card';
 import BarChart from '../charts/BarChart';
 import ChartHeading from '../charts/ChartHeading';
-import IconTile from '../IconTile';
+import EmptyCard from '../EmptyCard';
 
 type Props = { range: ChartRange; nowMs: number };
 
@@ -27,15 +24,11 @@ export default function DrainCard({ range, nowMs }: Props): ReactElement {
 
   if (averagePercentPerHour === null || buckets.every((bucket) => bucket.percentPerHour === null)) {
     return (
-      <Card style={styles.emptyCard}>
-        <IconTile icon="bar-chart-outline" size={48} />
-        <AppText role="heading" variant="heading" isCentered>
-          {t('battery.chart.emptyTitle')}
-        </AppText>
-        <AppText variant="smallBody" isMuted isCentered>
-          {t('battery.chart.emptyMessage')}
-        </AppText>
-      </Card>
+      <EmptyCard
+        icon="bar-chart-outline"
+        title={t('battery.chart.emptyTitle')}
+        message={t('battery.chart.emptyMessage')}
+      />
     );
   }
 
@@ -62,7 +55,3 @@ export default function DrainCard({ range, nowMs }: Props): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  emptyCard: { alignItems: 'center', gap: spacing.small, paddingVertical: spacing.extraLarge },
-});

@@ -10,8 +10,8 @@ import {
 import { ratedCapacityChanged, selectRatedCapacityMah } from '../../store/battery/batterySlice';
 import { formatDecimal } from '../../utils/formatDecimal';
 import AppText from '../AppText';
-import FormSheet from '../sms/FormSheet';
-import SheetTextField from '../sms/SheetTextField';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 
 type Props = { onClose: () => void };
 

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { MAX_ALLOWED_DOMAIN_COUNT } from '../../store/links/linksSlice';
 import { allowDomain, type AllowlistRefusal } from '../../store/links/linkThunks';
-import Button from '../Button';
-import TextField from '../TextField';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 
-type Props = { onAllowed: () => void };
+type Props = { onClose: () => void };
 
-export default function AllowSiteForm({ onAllowed }: Props): ReactElement {
+export default function AllowSiteSheet({ onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [addressText, setAddressText] = useState('');
@@ -19,13 +19,19 @@ export default function AllowSiteForm({ onAllowed }: Props): ReactElement {
     const result = dispatch(allowDomain(addressText));
     setRefusal(result);
     if (result === null) {
-      onAllowed();
+      onClose();
     }
   }
 
   return (
-    <>
-      <TextField
+    <FormSheet
+      title={t('links.allowlist.sheetTitle')}
+      hasChanges={addressText !== ''}
+      saveLabel={t('links.allowlist.submit')}
+      onSave={submitAddress}
+      onClose={onClose}
+    >
+      <SheetTextField
         label={t('links.allowlist.field')}
         placeholder={t('links.allowlist.placeholder')}
         hint={t('links.allowlist.hint')}
@@ -33,7 +39,7 @@ export default function AllowSiteForm({ onAllowed }: Props): ReactElement {
           refusal &&
           t(`links.allowlist.refusals.${refusal}`, { maxCount: MAX_ALLOWED_DOMAIN_COUNT })
         }
-        value={addressText}
+        initialText={addressText}
         onChangeText={(text) => {
           setAddressText(text);
           setRefusal(null);
@@ -44,7 +50,6 @@ export default function AllowSiteForm({ onAllowed }: Props): ReactElement {
         autoCorrect={false}
         autoFocus
       />
-      <Button label={t('links.allowlist.submit')} onPress={submitAddress} />
-    </>
+    </FormSheet>
   );
 }

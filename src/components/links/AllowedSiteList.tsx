@@ -1,10 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AllowSiteForm from './AllowSiteForm';
+import AllowSiteSheet from './AllowSiteSheet';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { allowedDomainRemoved, selectLinkSettings } from '../../store/links/linksSlice';
-import BottomSheet from '../BottomSheet';
 import EmptyState from '../EmptyState';
 import FloatingButton from '../FloatingButton';
 import GroupedList from '../GroupedList';
@@ -66,13 +65,7 @@ export default function AllowedSiteList({ header }: Props): ReactElement {
           onPress={() => setIsFormVisible(true)}
         />
       )}
-      <BottomSheet
-        isVisible={isFormVisible}
-        title={t('links.allowlist.sheetTitle')}
-        onDismiss={() => setIsFormVisible(false)}
-      >
-        <AllowSiteForm onAllowed={() => setIsFormVisible(false)} />
-      </BottomSheet>
+      {isFormVisible && <AllowSiteSheet onClose={() => setIsFormVisible(false)} />}
       <Toast
         message={removedDomain && t('links.allowlist.removed', { domain: removedDomain })}
         onDismiss={() => setRemovedDomain(null)}

@@ -14,8 +14,7 @@ import {
 } from '../../store/links/linksSlice';
 import { formatClockTime } from '../../utils/formatTime';
 import { groupByDay } from '../../utils/groupByDay';
-import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
+import ClearListButton from '../ClearListButton';
 import EmptyState from '../EmptyState';
 import GroupedList from '../GroupedList';
 import ListRow from '../ListRow';
@@ -29,7 +28,6 @@ export default function BlockedLinkList({ header }: Props): ReactElement {
   const isEnabled = useAppSelector(selectIsLinkProtectionEnabled);
   const sections = groupByDay(blocks, (block) => block.occurredAtMs, useWallTime());
   const [details, setDetails] = useState<{ block: LinkBlock; isVisible: boolean } | null>(null);
-  const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
   function renderBlock(block: LinkBlock): ReactElement {
     const { icon, name } = describeLinkThreat(block.threat, t);
@@ -74,10 +72,10 @@ export default function BlockedLinkList({ header }: Props): ReactElement {
         emptyState={emptyState}
         footer={
           blocks.length > 0 && (
-            <Button
-              variant="text"
-              label={t('links.log.clear')}
-              onPress={() => setIsConfirmingClear(true)}
+            <ClearListButton
+              dialogTitle={t('links.log.clearTitle')}
+              dialogMessage={t('links.log.clearMessage')}
+              onClear={() => dispatch(linkBlocksCleared())}
             />
           )
         }
@@ -88,19 +86,6 @@ export default function BlockedLinkList({ header }: Props): ReactElement {
           onDismiss={() => setDetails({ ...details, isVisible: false })}
         />
       )}
-      <ConfirmDialog
-        isVisible={isConfirmingClear}
-        icon="trash-outline"
-        tone="dangerous"
-        title={t('links.log.clearTitle')}
-        message={t('links.log.clearMessage')}
-        confirmLabel={t('links.log.clearConfirm')}
-        onConfirm={() => {
-          dispatch(linkBlocksCleared());
-          setIsConfirmingClear(false);
-        }}
-        onCancel={() => setIsConfirmingClear(false)}
-      />
     </>
   );
 }

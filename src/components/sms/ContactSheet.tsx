@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import ContactStatusBanner from './ContactStatusBanner';
-import FormSheet from './FormSheet';
-import SheetTextField from './SheetTextField';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { usePorts } from '../../hooks/usePorts';
 import {

@@ -10,8 +10,7 @@ import { enableChannel } from '../../store/spam/channelThunks';
 import { selectFilterStatus } from '../../store/spam/spamSelectors';
 import { selectBlockedItems, spamLogCleared } from '../../store/spam/spamSlice';
 import { groupByDay } from '../../utils/groupByDay';
-import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
+import ClearListButton from '../ClearListButton';
 import EmptyState from '../EmptyState';
 import GroupedList from '../GroupedList';
 import Toast from '../Toast';
@@ -26,16 +25,10 @@ export default function BlockedItemList({ header }: Props): ReactElement {
   const sections = groupByDay(items, (item) => item.blockedAtMs, useWallTime());
   const [openItem, setOpenItem] = useState<BlockedItem | null>(null);
   const [notice, setNotice] = useState<string | null>(null);
-  const [isClearing, setIsClearing] = useState(false);
 
   function closeItem(outcomeNotice?: string): void {
     setOpenItem(null);
     setNotice(outcomeNotice ?? null);
-  }
-
-  function clearLog(): void {
-    dispatch(spamLogCleared());
-    setIsClearing(false);
   }
 
   return (
@@ -56,25 +49,15 @@ export default function BlockedItemList({ header }: Props): ReactElement {
         }
         footer={
           items.length > 0 && (
-            <Button
-              variant="text"
-              label={t('spam.log.clear')}
-              onPress={() => setIsClearing(true)}
+            <ClearListButton
+              dialogTitle={t('spam.log.clearTitle')}
+              dialogMessage={t('spam.log.deleteMessage')}
+              onClear={() => dispatch(spamLogCleared())}
             />
           )
         }
       />
       {openItem && <BlockedItemFlow item={openItem} onFinish={closeItem} />}
-      <ConfirmDialog
-        isVisible={isClearing}
-        icon="trash-outline"
-        tone="dangerous"
-        title={t('spam.log.clearTitle')}
-        message={t('spam.log.deleteMessage')}
-        confirmLabel={t('spam.log.clearConfirm')}
-        onConfirm={clearLog}
-        onCancel={() => setIsClearing(false)}
-      />
       <Toast message={notice} onDismiss={() => setNotice(null)} />
     </>
   );

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import BottomSheet from '../BottomSheet';
-import Button from '../Button';
-import ListGroup from '../ListGroup';
-import ListRow from '../ListRow';
+import ExplanationSheet from '../ExplanationSheet';
 
 type Props = { isVisible: boolean; onDismiss: () => void };
 
@@ -15,21 +12,12 @@ const FACTS = [
   { name: 'privacy', icon: 'lock-closed-outline' },
 ] as const;
 
-export default function FilterExplanationSheet({ isVisible, onDismiss }: Props): ReactElement {
+export default function FilterExplanationSheet(props: Props): ReactElement {
   const { t } = useTranslation();
-  return (
-    <BottomSheet isVisible={isVisible} title={t('spam.about.title')} onDismiss={onDismiss}>
-      <ListGroup>
-        {FACTS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            title={t(`spam.about.${name}.title`)}
-            subtitle={t(`spam.about.${name}.message`)}
-          />
-        ))}
-      </ListGroup>
-      <Button label={t('common.done')} onPress={onDismiss} />
-    </BottomSheet>
-  );
+  const rows = FACTS.map(({ name, icon }) => ({
+    icon,
+    title: t(`spam.about.${name}.title`),
+    subtitle: t(`spam.about.${name}.message`),
+  }));
+  return <ExplanationSheet {...props} title={t('spam.about.title')} rows={rows} />;
 }

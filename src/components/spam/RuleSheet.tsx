@@ -15,8 +15,8 @@ import AppText from '../AppText';
 import Button from '../Button';
 import ChipGroup from '../ChipGroup';
 import ConfirmDialog from '../ConfirmDialog';
-import FormSheet from '../sms/FormSheet';
-import SheetTextField from '../sms/SheetTextField';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 
 type Props = {
   /** The rule to edit. Without it, the sheet adds one. */

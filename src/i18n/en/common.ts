@@ -2,6 +2,8 @@ export const common = {
   appName: 'Lapwing',
   back: 'Back',
   cancel: 'Cancel',
+  clear: 'Clear',
+  clearList: 'Clear list',
   clearSearch: 'Clear search',
   close: 'Close',
   confirm: 'Confirm',
@@ -26,6 +28,12 @@ export const common = {
     withoutYear: '{{day}} {{month}}',
     withYear: '{{day}} {{month}} {{year}}',
     withTime: '{{date}}, {{time}}',
+  },
+  discard: {
+    title: 'Discard changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
   },
   duration: {
     seconds_one: '{{count}} second',

@@ -31,10 +31,8 @@ export const links = {
     allowMessage:
       'Lapwing will never warn you about {{host}} again. Allow it only if you are sure who runs it.',
     allowConfirm: 'Allow',
-    clear: 'Clear list',
     clearTitle: 'Clear blocked links?',
     clearMessage: 'This list is deleted. Lapwing still warns you about these links.',
-    clearConfirm: 'Clear',
   },
   allowlist: {
     emptyTitle: 'No allowed sites',

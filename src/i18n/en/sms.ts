@@ -38,12 +38,6 @@ export const sms = {
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'This number will no longer be able to ring or lock your phone.',
   },
-  discard: {
-    title: 'Discard changes?',
-    message: 'What you typed has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   passphrase: {
     label: 'Passphrase',
     set: 'Set passphrase',

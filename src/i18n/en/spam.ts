@@ -69,11 +69,9 @@ export const spam = {
     keyword: 'It contains your keyword “{{value}}”.',
     sender: 'You blocked the sender “{{value}}”.',
     restored: 'Restored',
-    clear: 'Clear the list',
     clearTitle: 'Clear the blocked list?',
     deleteTitle: 'Delete this message?',
     deleteMessage: 'Texts stay in your messages app. Deleted notifications can’t be restored.',
-    clearConfirm: 'Clear',
   },
   restore: {
     action: 'Restore',

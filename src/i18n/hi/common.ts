@@ -5,6 +5,8 @@ export const common: Translation<typeof english> = {
   appName: 'Lapwing',
   back: 'वापस',
   cancel: 'रद्द करें',
+  clear: 'मिटाएँ',
+  clearList: 'सूची मिटाएँ',
   clearSearch: 'खोज मिटाएँ',
   close: 'बंद करें',
   confirm: 'पुष्टि करें',
@@ -29,6 +31,12 @@ export const common: Translation<typeof english> = {
     withoutYear: '{{day}} {{month}}',
     withYear: '{{day}} {{month}} {{year}}',
     withTime: '{{date}}, {{time}}',
+  },
+  discard: {
+    title: 'बदलाव छोड़ दें?',
+    message: 'आपने जो लिखा है, वह सेव नहीं हुआ।',
+    confirm: 'छोड़ दें',
+    cancel: 'लिखते रहें',
   },
   duration: {
     seconds_one: '{{count}} सेकंड',

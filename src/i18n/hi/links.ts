@@ -30,10 +30,8 @@ export const links: Translation<typeof english> = {
     allowMessage:
       'Lapwing फिर कभी {{host}} की चेतावनी नहीं देगा। तभी मंज़ूर करें जब पक्का पता हो कि इसे कौन चलाता है।',
     allowConfirm: 'मंज़ूर करें',
-    clear: 'सूची मिटाएँ',
     clearTitle: 'ब्लॉक लिंक की सूची मिटाएँ?',
     clearMessage: 'यह सूची मिट जाएगी। Lapwing इन लिंक की चेतावनी देता रहेगा।',
-    clearConfirm: 'मिटाएँ',
   },
   allowlist: {
     emptyTitle: 'कोई मंज़ूर साइट नहीं',

@@ -37,12 +37,6 @@ export const sms: Translation<typeof english> = {
     deleteTitle: '{{name}} का संपर्क मिटाएँ?',
     deleteMessage: 'यह नंबर अब आपका फ़ोन बजा या लॉक नहीं कर सकेगा।',
   },
-  discard: {
-    title: 'बदलाव छोड़ दें?',
-    message: 'आपने जो लिखा है, वह सेव नहीं हुआ।',
-    confirm: 'छोड़ दें',
-    cancel: 'लिखते रहें',
-  },
   passphrase: {
     label: 'पासफ़्रेज़',
     set: 'पासफ़्रेज़ सेट करें',

@@ -70,11 +70,9 @@ export const spam: Translation<typeof english> = {
     keyword: 'इसमें आपका कीवर्ड “{{value}}” है।',
     sender: 'आपने सेंडर “{{value}}” को ब्लॉक किया है।',
     restored: 'वापस लाया गया',
-    clear: 'सूची मिटाएँ',
     clearTitle: 'ब्लॉक मैसेज की सूची मिटाएँ?',
     deleteTitle: 'यह मैसेज मिटाएँ?',
     deleteMessage: 'SMS मैसेज ऐप में रहेंगे। मिटाए गए नोटिफ़िकेशन वापस नहीं आएँगे।',
-    clearConfirm: 'मिटाएँ',
   },
   restore: {
     action: 'वापस लाएँ',
