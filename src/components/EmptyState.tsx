@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from './AppText';
 import Button from './Button';
@@ -19,6 +19,9 @@ type Props = {
 };
 
 const CIRCLE_SIZE = 76;
+const MAX_RINGS_SIZE = 190;
+/** Of the window's height. It keeps the action in view on a short display. */
+const RINGS_HEIGHT_RATIO = 0.22;
 
 export default function EmptyState({
   icon,
@@ -28,9 +31,10 @@ export default function EmptyState({
   actionIcon,
   onAction,
 }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.frame}>
-      <Rings size={190} tone="neutral">
+      <Rings size={Math.min(MAX_RINGS_SIZE, height * RINGS_HEIGHT_RATIO)} tone="neutral">
         <Card style={styles.circle}>
           <Icon name={icon} size={36} />
         </Card>

@@ -17,12 +17,14 @@ type Props = {
   tone?: Tone;
   title: string;
   message?: string;
+  /** The height in dp that the rest of the screen needs. */
+  reservedHeight?: number;
 };
 
 const MAX_RINGS_SIZE = 220;
 const TILE_SIZE = 82;
 /** The height in dp that a header, the texts, one card and two buttons need. */
-const RESERVED_HEIGHT = 560;
+const DEFAULT_RESERVED_HEIGHT = 560;
 
 export default function Hero({
   icon,
@@ -30,10 +32,11 @@ export default function Hero({
   tone = 'neutral',
   title,
   message,
+  reservedHeight = DEFAULT_RESERVED_HEIGHT,
 }: Props): ReactElement {
   const palette = usePalette();
   const { height } = useWindowDimensions();
-  const ringsSize = Math.min(MAX_RINGS_SIZE, height - RESERVED_HEIGHT);
+  const ringsSize = Math.min(MAX_RINGS_SIZE, height - reservedHeight);
   const tileColors =
     tone === 'neutral' ? { tint: palette.primary, text: palette.onPrimary } : palette.tones[tone];
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import Icon from './Icon';
 import RowLayout, { type RowContent } from './RowLayout';
@@ -8,6 +8,8 @@ import { usePalette } from '../hooks/usePalette';
 type Props = RowContent & {
   /** Makes the whole row one button, so `trailing` must then hold no control. */
   onPress?: () => void;
+  /** A button at the end of a row without `onPress`. */
+  control?: ReactNode;
 };
 
 export default function ListRow({ onPress, ...content }: Props): ReactElement {

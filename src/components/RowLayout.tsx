@@ -20,7 +20,7 @@ export type RowContent = {
 };
 
 type Props = RowContent & {
-  /** A chevron, switch or radio mark, which always stays at the end of the row. */
+  /** A chevron, switch, radio mark or button, which always stays at the end of the row. */
   control?: ReactNode;
 };
 
@@ -44,7 +44,7 @@ export default function RowLayout({
   const isIconVisible = width >= MIN_WINDOW_WIDTH_FOR_ICON * fontScale;
   return (
     <View style={styles.row}>
-      {leading ?? (icon && isIconVisible && <IconTile icon={icon} tone={tone} />)}
+      {isIconVisible && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
       <View style={styles.content}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{title}</AppText>

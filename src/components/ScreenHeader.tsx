@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { spacing } from '../theme/spacing';
+import { LARGE_TEXT_MAX_SCALE } from '../theme/typography';
 
 type Props = {
   title: string;
@@ -15,6 +16,7 @@ type Props = {
   trailing?: ReactNode;
 };
 
+/** It does not scroll, so its text scales less than the content does. */
 export default function ScreenHeader({
   title,
   subtitle,
@@ -32,7 +34,7 @@ export default function ScreenHeader({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" isMuted>
+          <AppText variant="caption" isMuted maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
             {subtitle}
           </AppText>
         ) : null}

@@ -32,6 +32,7 @@ test('monitoring starts without a history', async ({ preview }) => {
   await preview.pressSimulatorButton('Erase the sensor history');
   await preview.restartApp();
   await openHardwareMonitor(preview);
+  await preview.getText('Apps with access').waitFor();
   await preview.checkScreen('hardware-off', 'No history yet');
   await preview.setSimulatorCheckbox('usageAccess', false);
   await preview.pressButton('Turn on monitoring');

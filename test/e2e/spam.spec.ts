@@ -6,7 +6,7 @@ test('spam filter', async ({ preview }) => {
   await preview.pressButton(/Spam Filter/);
   await preview.checkScreen('spam-log', 'Likely scam');
 
-  await preview.pressButton('How the filter works');
+  await preview.pressButton('How it works');
   await preview.checkScreen('spam-about', 'No rules needed');
   await preview.pressButton('Done');
 

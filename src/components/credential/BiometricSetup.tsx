@@ -12,6 +12,9 @@ import Screen from '../Screen';
 
 type Props = { onDone: () => void };
 
+/** The height in dp of the texts and two buttons. */
+const RESERVED_HEIGHT = 380;
+
 /** A whole screen that offers fingerprint or face unlock. */
 export default function BiometricSetup({ onDone }: Props): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +40,7 @@ export default function BiometricSetup({ onDone }: Props): ReactElement {
     <Screen footer={footer}>
       <View style={styles.content}>
         <Hero
-          icon={icon}
+          icon={icon} reservedHeight={RESERVED_HEIGHT}
           title={t(`onboarding.${textKey}.title`)}
           message={t(
             lacksEnrollment ? `onboarding.${textKey}.notEnrolled` : `onboarding.${textKey}.message`,

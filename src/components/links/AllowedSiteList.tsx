@@ -36,7 +36,7 @@ export default function AllowedSiteList({ header }: Props): ReactElement {
             icon="globe-outline"
             title={displayDomain}
             subtitle={domain === displayDomain ? undefined : domain}
-            trailing={
+            control={
               <IconButton
                 icon="trash-outline"
                 variant="plain"

@@ -88,7 +88,7 @@ export const hardware = {
   },
   settingsFailed: 'The settings page could not be opened.',
   explanation: {
-    title: 'How this works',
+    title: 'How it works',
     likely: {
       title: 'Likely, never certain',
       message:

@@ -29,7 +29,7 @@ export const spam = {
   inboxNote:
     'A blocked text stays in your messages app. Lapwing removes its notification and lists it here for 30 days.',
   about: {
-    title: 'How the filter works',
+    title: 'How it works',
     detection: {
       title: 'No rules needed',
       message: 'Lapwing recognizes scams and bulk promotions by their wording and links.',

@@ -80,7 +80,7 @@ export const hardware: Translation<typeof english> = {
   listIncomplete: { title: 'कुछ ऐप की जानकारी नहीं मिली', message: 'इस सूची में कुछ ऐप छूटे हो सकते हैं।' },
   settingsFailed: 'सेटिंग का पेज नहीं खुला।',
   explanation: {
-    title: 'यह कैसे काम करता है',
+    title: 'यह कैसे काम करती है',
     likely: {
       title: 'अंदाज़ा है, पक्की बात नहीं',
       message:

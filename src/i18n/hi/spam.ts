@@ -31,7 +31,7 @@ export const spam: Translation<typeof english> = {
   inboxNote:
     'ब्लॉक हुआ SMS मैसेज ऐप में रहता है। Lapwing उसका नोटिफ़िकेशन हटाता है और उसे 30 दिन यहाँ दिखाता है।',
   about: {
-    title: 'फ़िल्टर कैसे काम करता है',
+    title: 'यह कैसे काम करती है',
     detection: {
       title: 'नियम बनाना ज़रूरी नहीं',
       message: 'Lapwing ठगी और थोक विज्ञापनों को उनके शब्दों और लिंक से पहचानता है।',

@@ -105,7 +105,7 @@ export default function UninstallGuardScreen(): ReactElement {
             key={packageName}
             leading={<AppIcon packageName={packageName} label={label} />}
             title={label}
-            trailing={
+            control={
               <IconButton
                 variant="plain"
                 icon="remove-circle-outline"

@@ -87,6 +87,7 @@ export default function HomeTab(): ReactElement {
           />
         )}
       </ListGroup>
+      <SectionHeading title={t('shell.more.protection')} />
       <ListGroup>
         <ProtectionRow />
       </ListGroup>
