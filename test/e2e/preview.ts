@@ -45,6 +45,10 @@ export class Preview {
   /** Opens the demo data and unlocks the app. */
   async openDemo(platform = 'android') {
     await this.openFreshInstall(`data=demo&os=${platform}`);
+    await this.unlockNewProcess();
+  }
+
+  private async unlockNewProcess() {
     await this.enterPin();
     await this.getText('Recent activity').waitFor();
     // The clap alarm counts as armed after its first audio.
@@ -100,7 +104,7 @@ export class Preview {
   /** Starts a new process and unlocks the app. */
   async restartApp() {
     await this.pressSimulatorButton('Restart the app’s process');
-    await this.enterPin();
+    await this.unlockNewProcess();
   }
 
   async scrollToText(text: string | RegExp, block: ScrollLogicalPosition = 'center') {
