@@ -46,7 +46,7 @@ describe('with the iOS ports', () => {
 
   it.each([
     ['Root check', 'No signs of rooting'],
-    ['Wi-Fi check', 'Wi-Fi is encrypted'],
+    ['Wi-Fi check', 'Encrypted'],
   ])('the Scan tab runs %s', async (rowName, expectedResult) => {
     await openIosTab('Scan');
 

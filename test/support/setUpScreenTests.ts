@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { cleanup } from '@testing-library/react-native/pure';
 
 // The library ships its own Jest double for its native part.
 jest.mock(
@@ -23,3 +24,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // An icon whose font is not loaded yet would update its state outside `act`.
 beforeAll(() => Ionicons.loadFont());
+
+// The library's own cleanup yields first, which lets pending timers update state outside `act`.
+afterEach(() => cleanup());
