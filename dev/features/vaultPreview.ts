@@ -107,7 +107,7 @@ export const vaultPreview: PreviewFeature = {
       if (storageFaults.isFailing) {
         throw new Error(`EIO: ${operation} of path ${path} failed`);
       }
-      await waitWhile(() => storageFaults.isHanging);
+      await waitWhile(() => storageFaults.isHanging && path.startsWith(DIRECTORIES.vault));
     };
   },
   addDemoData: async ({ clock, documentPicker, gallery }, { dispatch }) => {

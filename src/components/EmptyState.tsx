@@ -50,7 +50,7 @@ export default function EmptyState({
         ) : null}
       </View>
       {actionLabel && onAction ? (
-        <Button label={actionLabel} icon={actionIcon} onPress={onAction} />
+        <Button label={actionLabel} icon={actionIcon} onPress={onAction} style={styles.action} />
       ) : null}
     </View>
   );
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: CIRCLE_SIZE / 2,
   },
+  action: { minWidth: 160 },
   texts: { width: '100%', maxWidth: 310, gap: 6, marginBottom: spacing.small },
 });

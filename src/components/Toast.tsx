@@ -49,6 +49,11 @@ export default function Toast({ message, onDismiss }: Props): ReactElement | nul
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     wrapper: { bottom: BOTTOM_OFFSET },
-    toast: { marginHorizontal: spacing.large, borderRadius: radius.button },
+    // The default fill equals that of a primary button.
+    toast: {
+      marginHorizontal: spacing.large,
+      borderRadius: radius.button,
+      backgroundColor: palette.mutedText,
+    },
     message: { color: palette.onPrimary },
   });

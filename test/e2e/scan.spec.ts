@@ -45,7 +45,7 @@ test('an owner finds stalkerware and removes it safely', async ({ preview }) => 
   await preview.pressButton(/^App scan/);
   await preview.checkScreen('scan-app-list', 'To review');
   await preview.phone.getByLabel('Search apps').fill('zebra');
-  await preview.checkScreen('scan-app-search', 'No app with that name');
+  await preview.checkScreen('scan-app-search', 'No app found');
 });
 
 test('an owner checks Wi-Fi and rooting', async ({ preview }) => {

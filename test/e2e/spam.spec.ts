@@ -1,6 +1,6 @@
 import { test } from './preview';
 
-test('spam filter', async ({ preview }) => {
+test('the owner restores a message and edits the rules', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('More');
   await preview.pressButton(/Spam Filter/);
@@ -40,7 +40,7 @@ test('spam filter', async ({ preview }) => {
   await preview.checkScreen('spam-permission', 'Permission needed');
 });
 
-test('spam filter with an empty log', async ({ preview }) => {
+test('a cleared log offers to turn the filter on', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('More');
   await preview.pressButton(/Spam Filter/);
@@ -52,7 +52,7 @@ test('spam filter with an empty log', async ({ preview }) => {
   await preview.checkScreen('spam-off', 'Filter my texts');
 });
 
-test('scam check on iOS', async ({ preview }) => {
+test('a pasted message can be checked on iOS', async ({ preview }) => {
   await preview.openDemo('ios');
   await preview.openTab('More');
   await preview.pressButton(/Is this a scam/);

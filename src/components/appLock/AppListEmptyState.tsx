@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppList } from '../../hooks/useAppList';
 import EmptyState from '../EmptyState';
 import LoadingPlaceholder from '../LoadingPlaceholder';
+import NoMatchingApp from '../NoMatchingApp';
 
 type Props = { appList: AppList };
 
@@ -24,14 +25,6 @@ export default function AppListEmptyState({ appList }: Props): ReactElement {
         />
       );
     case 'loaded':
-      return (
-        <EmptyState
-          icon="search-outline"
-          title={t('appLock.list.noMatchTitle')}
-          message={t('appLock.list.noMatchMessage')}
-          actionLabel={t('appLock.list.showAll')}
-          onAction={() => appList.setQuery('')}
-        />
-      );
+      return <NoMatchingApp onClearSearch={() => appList.setQuery('')} />;
   }
 }

@@ -40,7 +40,8 @@ export default function BiometricSetup({ onDone }: Props): ReactElement {
     <Screen footer={footer}>
       <View style={styles.content}>
         <Hero
-          icon={icon} reservedHeight={RESERVED_HEIGHT}
+          icon={icon}
+          reservedHeight={RESERVED_HEIGHT}
           title={t(`onboarding.${textKey}.title`)}
           message={t(
             lacksEnrollment ? `onboarding.${textKey}.notEnrolled` : `onboarding.${textKey}.message`,

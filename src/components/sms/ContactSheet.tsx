@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import ContactStatusBanner from './ContactStatusBanner';
-import FormSheet from '../FormSheet';
-import SheetTextField from '../SheetTextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { usePorts } from '../../hooks/usePorts';
 import {
@@ -22,6 +20,8 @@ import { saveContact } from '../../store/sms/contactThunks';
 import { contactDeleted } from '../../store/sms/smsSlice';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 
 type Props = {
   /** Without it the sheet adds a contact. */

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import FormSheet from '../FormSheet';
-import SheetTextField from '../SheetTextField';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { MAX_PASSPHRASE_LENGTH, MIN_PASSPHRASE_LENGTH } from '../../services/sms/passphrase';
 import { savePassphrase, type PassphraseSaveError } from '../../store/sms/passphraseThunks';
 import AppText from '../AppText';
+import FormSheet from '../FormSheet';
+import SheetTextField from '../SheetTextField';
 
 type Props = { purpose: 'set' | 'change'; onClose: () => void };
 

@@ -26,7 +26,7 @@ export default function RuleList({ header }: Props): ReactElement {
   return (
     <>
       <GroupedList
-        hasFloatingButton
+        hasFloatingButton={rules.length > 0}
         header={header}
         sections={sections}
         getItemKey={(rule) => rule.id}
@@ -43,10 +43,15 @@ export default function RuleList({ header }: Props): ReactElement {
             icon="funnel-outline"
             title={t('spam.rules.emptyTitle')}
             message={t('spam.rules.emptyMessage')}
+            actionIcon="add"
+            actionLabel={t('spam.rules.add')}
+            onAction={() => setIsAdding(true)}
           />
         }
       />
-      <FloatingButton icon="add" label={t('spam.rules.add')} onPress={() => setIsAdding(true)} />
+      {rules.length > 0 && (
+        <FloatingButton icon="add" label={t('spam.rules.add')} onPress={() => setIsAdding(true)} />
+      )}
       {isAdding && <RuleSheet onClose={() => setIsAdding(false)} />}
       {editedRule && <RuleSheet rule={editedRule} onClose={() => setEditedRule(null)} />}
     </>

@@ -2,10 +2,10 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getItemIcon } from './itemIcons';
-import PageNotice from '../viewer/PageNotice';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import type { VaultItem } from '../../services/vault/vaultItem';
 import { openInOtherApp, type ViewFailure } from '../../store/vault/viewThunks';
+import PageNotice from '../viewer/PageNotice';
 
 type Props = { item: VaultItem };
 

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { formatTimer } from '../../utils/formatTimer';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { VaultItem } from '../../services/vault/vaultItem';
 import { darkPalette, type Palette } from '../../theme/palette';
 import { radius, spacing } from '../../theme/spacing';
 import { LARGE_TEXT_MAX_SCALE } from '../../theme/typography';
+import { formatTimer } from '../../utils/formatTimer';
 import AppText from '../AppText';
 import Icon from '../Icon';
 

@@ -2,12 +2,12 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import DocumentPage from './DocumentPage';
-import PageNotice from '../viewer/PageNotice';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { usePorts } from '../../hooks/usePorts';
 import type { VaultItem } from '../../services/vault/vaultItem';
 import { viewAsFile, type ViewFailure } from '../../store/vault/viewThunks';
+import PageNotice from '../viewer/PageNotice';
 
 type Props = { item: VaultItem };
 

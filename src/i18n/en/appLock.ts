@@ -31,9 +31,6 @@ export const appLock = {
   lockPaused: 'Not locked while it handles calls or Home',
   list: {
     search: 'Search apps',
-    noMatchTitle: 'No app found',
-    noMatchMessage: 'Check the spelling, or try a part of the name.',
-    showAll: 'Show all apps',
     failedTitle: 'Your apps could not be listed',
     failedMessage: 'The apps you already chose are not affected.',
   },

@@ -24,6 +24,11 @@ export const common = {
   today: 'Today',
   tryAgain: 'Try again',
   yesterday: 'Yesterday',
+  appSearch: {
+    noMatchTitle: 'No app found',
+    noMatchMessage: 'Check the spelling, or try a part of the name.',
+    showAll: 'Show all apps',
+  },
   date: {
     withoutYear: '{{day}} {{month}}',
     withYear: '{{day}} {{month}} {{year}}',

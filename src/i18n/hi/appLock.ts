@@ -29,9 +29,6 @@ export const appLock: Translation<typeof english> = {
   lockPaused: 'कॉल या होम ऐप रहने तक लॉक नहीं होगा',
   list: {
     search: 'ऐप खोजें',
-    noMatchTitle: 'कोई ऐप नहीं मिला',
-    noMatchMessage: 'स्पेलिंग जाँचें, या नाम का कुछ हिस्सा लिखें।',
-    showAll: 'सभी ऐप दिखाएँ',
     failedTitle: 'ऐप की सूची नहीं खुली',
     failedMessage: 'पहले से चुने ऐप पर कोई असर नहीं पड़ा।',
   },

@@ -27,6 +27,11 @@ export const common: Translation<typeof english> = {
   today: 'आज',
   tryAgain: 'फिर कोशिश करें',
   yesterday: 'कल',
+  appSearch: {
+    noMatchTitle: 'कोई ऐप नहीं मिला',
+    noMatchMessage: 'स्पेलिंग जाँचें, या नाम का कुछ हिस्सा लिखें।',
+    showAll: 'सभी ऐप दिखाएँ',
+  },
   date: {
     withoutYear: '{{day}} {{month}}',
     withYear: '{{day}} {{month}} {{year}}',

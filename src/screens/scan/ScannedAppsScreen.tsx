@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import AppIcon from '../../components/AppIcon';
 import Badge from '../../components/Badge';
-import EmptyState from '../../components/EmptyState';
 import GroupedList from '../../components/GroupedList';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
+import NoMatchingApp from '../../components/NoMatchingApp';
 import { APP_STATUS_TONES, describeReason } from '../../components/scan/describeApp';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -92,15 +92,7 @@ export default function ScannedAppsScreen(): ReactElement {
         }))}
         getItemKey={getPackageName}
         renderItem={renderApp}
-        emptyState={
-          <EmptyState
-            icon="search-outline"
-            title={t('scan.apps.noMatch')}
-            message={t('scan.apps.noMatchHint')}
-            actionLabel={t('scan.apps.showAll')}
-            onAction={() => setQuery('')}
-          />
-        }
+        emptyState={<NoMatchingApp onClearSearch={() => setQuery('')} />}
       />
     </Screen>
   );
