@@ -107,7 +107,8 @@ export const vaultPreview: PreviewFeature = {
       if (storageFaults.isFailing) {
         throw new Error(`EIO: ${operation} of path ${path} failed`);
       }
-      await waitWhile(() => storageFaults.isHanging && path.startsWith(DIRECTORIES.vault));
+      // A transfer lists the export journal before it reports its first item.
+      await waitWhile(() => storageFaults.isHanging && !path.endsWith('/exports'));
     };
   },
   addDemoData: async ({ clock, documentPicker, gallery }, { dispatch }) => {
