@@ -6,6 +6,7 @@ export type PackageLicence = {
   text: string;
 };
 
+/** Uses `require`, because an import would load the file at start-up. */
 export function loadPackageLicences(): PackageLicence[] {
   return require('../../assets/generated/licences.json') as PackageLicence[];
 }

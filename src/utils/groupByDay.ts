@@ -1,4 +1,5 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import { formatDayLabel } from './formatTime';
 
@@ -13,14 +14,19 @@ export function groupByDay<Item>(
   getTimeMs: (item: Item) => number,
   nowMs: number,
 ): DaySection<Item>[] {
-  const sections: (DaySection<Item> & { timeMs: number })[] = [];
+  const sections: (DaySection<Item> & { startMs: number; endMs: number })[] = [];
   for (const item of items) {
     const timeMs = getTimeMs(item);
     const section = sections.at(-1);
-    if (section && isSameDay(section.timeMs, timeMs)) {
+    if (section && section.startMs <= timeMs && timeMs <= section.endMs) {
       section.items.push(item);
     } else {
-      sections.push({ label: formatDayLabel(timeMs, nowMs), items: [item], timeMs });
+      sections.push({
+        label: formatDayLabel(timeMs, nowMs),
+        items: [item],
+        startMs: startOfDay(timeMs).getTime(),
+        endMs: endOfDay(timeMs).getTime(),
+      });
     }
   }
   return sections;

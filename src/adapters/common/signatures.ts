@@ -5,12 +5,11 @@ import type {
   TrackerList,
 } from '../../ports/signatures';
 
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would load both files at start-up. */
+/** Uses `require`, because an import would load both files at start-up. */
 export const bundledSignatures: BundledSignatures = {
   getSignatureList: () => require('../../../assets/generated/signatures.json') as SignatureList,
   getTrackers: () => require('../../../assets/generated/trackers.json') as TrackerList,
 };
-/* eslint-enable @typescript-eslint/no-require-imports */
 
 /** A release has no network access: new signatures arrive with an update of the app. */
 export const signatureSource: SignatureSource = {

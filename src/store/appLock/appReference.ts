@@ -20,8 +20,9 @@ export const installedAppsListed = createAction<AppReference[]>('appLock/install
 
 /** A label changes with an update of its app, and with the system language. */
 export function updateLabels(drafts: AppReference[], installedApps: AppReference[]): void {
+  const appsByName = new Map(installedApps.map((app) => [app.packageName, app]));
   for (const draft of drafts) {
-    const installedApp = installedApps.find((app) => app.packageName === draft.packageName);
+    const installedApp = appsByName.get(draft.packageName);
     if (installedApp) {
       draft.label = createAppReference(installedApp).label;
     }

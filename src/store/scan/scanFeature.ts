@@ -1,4 +1,4 @@
-import { createSelector, isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf } from '@reduxjs/toolkit';
 
 import { reconcileApps, scanAppsInBackground } from './appScanThunks';
 import { limitRecordSize, scanRecordSchema } from './scanRecord';
@@ -86,7 +86,8 @@ export const scanFeature: StoreFeature = {
       name: 'scan',
       version: 1,
       schema: scanRecordSchema,
-      selectData: createSelector([selectScanRecord], limitRecordSize),
+      selectData: selectScanRecord,
+      limitData: limitRecordSize,
       createLoadedAction: scanRecordLoaded,
     }),
   ],
