@@ -9,6 +9,7 @@ import FindingLink from './FindingLink';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { usePalette } from '../../hooks/usePalette';
 import { MAX_SCORE, type ScoreRating } from '../../services/score/securityScore';
+import { selectHasSliceStatus } from '../../store/persistence/persistenceSlice';
 import { selectIsOutageConfirmed } from '../../store/protection/protectionSlice';
 import { selectHasEveryCheckStatus, selectIsScanRunning } from '../../store/scan/scanSelectors';
 import { startFullScan } from '../../store/scan/scanThunks';
@@ -43,11 +44,20 @@ function selectUnratedReason(state: RootState): keyof typeof UNRATED_KEYS {
   return selectHasEveryCheckStatus(state, 'neverRun') ? 'neverRun' : 'incomplete';
 }
 
+/** Returns whether Home shows a red banner above the card. */
+function selectHasFault(state: RootState): boolean {
+  return (
+    selectIsOutageConfirmed(state) ||
+    selectHasSliceStatus(state, 'unreadable') ||
+    selectHasSliceStatus(state, 'writeFailed')
+  );
+}
+
 /** A high score is not rated safe while a problem that deducts no points is open. */
 function selectDisplayedRating(state: RootState): ScoreRating {
   const { rating } = selectSecurityScore(state);
   const hasUnscoredProblem =
-    selectIsOutageConfirmed(state) || selectFindings(state).some(({ points }) => points === 0);
+    selectHasFault(state) || selectFindings(state).some(({ points }) => points === 0);
   return rating === 'safe' && hasUnscoredProblem ? 'warning' : rating;
 }
 
@@ -58,12 +68,12 @@ export default function ScoreCard(): ReactElement {
   const palette = usePalette();
   const { value } = useAppSelector(selectSecurityScore, isEqual);
   const rating = useAppSelector(selectDisplayedRating);
-  const hasOutage = useAppSelector(selectIsOutageConfirmed);
+  const hasFault = useAppSelector(selectHasFault);
   const findings = useAppSelector(selectFindings, isEqual);
   const unratedReason = useAppSelector(selectUnratedReason);
   const unratedKeys = rating === 'notScanned' ? UNRATED_KEYS[unratedReason] : null;
   const headingKey =
-    unratedKeys?.heading ?? (hasOutage ? 'home.score.outage' : 'home.score.nothingToFix');
+    unratedKeys?.heading ?? (hasFault ? 'home.score.fault' : 'home.score.nothingToFix');
   const onlyFinding = findings.length === 1 ? findings[0] : undefined;
   const ringColors: Record<ScoreRating, string> = {
     notScanned: palette.mutedGraphic,

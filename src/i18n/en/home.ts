@@ -15,8 +15,8 @@ export const home = {
     runFirstScanHint: 'The score counts only what has been checked.',
     nothingToFix: 'Nothing to fix',
     nothingToFixHint: 'The last scan found nothing that lowers the score.',
-    outage: 'Not fully protected',
-    outageHint: 'The score does not count what has stopped.',
+    fault: 'Not fully protected',
+    faultHint: 'The score does not count the warning above.',
     thingsToFix_one: 'One thing to fix',
     thingsToFix_other: '{{count}} things to fix',
     deductions: {

@@ -18,8 +18,8 @@ export const home: Translation<typeof english> = {
     runFirstScanHint: 'स्कोर में वही गिना जाता है जो जाँचा गया हो।',
     nothingToFix: 'कोई कमी नहीं मिली',
     nothingToFixHint: 'पिछले स्कैन में स्कोर घटाने वाला कुछ नहीं मिला।',
-    outage: 'सुरक्षा अधूरी है',
-    outageHint: 'रुके हुए फ़ीचर स्कोर में नहीं गिने जाते।',
+    fault: 'सुरक्षा अधूरी है',
+    faultHint: 'ऊपर की चेतावनी स्कोर में नहीं गिनी जाती।',
     thingsToFix_one: '{{count}} चीज़ ठीक करें',
     thingsToFix_other: '{{count}} चीज़ें ठीक करें',
     deductions: {

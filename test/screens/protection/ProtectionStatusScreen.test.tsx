@@ -46,6 +46,17 @@ describe('Home', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('needs attention while changes cannot be saved', async () => {
+    const app = await startApp();
+    await app.store.dispatch(startFullScan());
+    app.device.keyValueStorage.shouldFailWrites = true;
+    app.store.dispatch(linkProtectionToggled(true));
+
+    await renderApp(app);
+
+    expect(screen.getByText('Needs attention')).toBeOnTheScreen();
+  });
+
   it('shows no banner for a limited feature', async () => {
     const app = await startApp();
     await changePermission(app, 'batteryExemption', 'denied');
