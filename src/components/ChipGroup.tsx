@@ -78,7 +78,6 @@ const createStyles = (palette: Palette) =>
       minHeight: CHIP_HEIGHT,
       justifyContent: 'center',
       paddingHorizontal: ROW_PADDING,
-      paddingVertical: spacing.tiny,
       borderRadius: radius.chip,
       borderWidth: 1,
       borderColor: palette.border,
