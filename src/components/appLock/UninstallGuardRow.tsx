@@ -3,10 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import {
-  selectUninstallGuardStatus,
-  type ProtectionStatus,
-} from '../../store/appLock/appLockSelectors';
+import { selectUninstallGuardStatus, type LockStatus } from '../../store/appLock/appLockSelectors';
 import { selectUninstallGuard } from '../../store/appLock/uninstallGuardSlice';
 import Badge from '../Badge';
 import ListRow from '../ListRow';
@@ -17,7 +14,7 @@ export default function UninstallGuardRow(): ReactElement {
   const navigation = useNavigation();
   const status = useAppSelector(selectUninstallGuardStatus);
   const count = useAppSelector(selectUninstallGuard).protectedApps.length;
-  const subtitles: Record<ProtectionStatus, ReactNode> = {
+  const subtitles: Record<LockStatus, ReactNode> = {
     off: t('appLock.guard.summary'),
     on: count > 0 ? t('appLock.guard.protectedCount', { count }) : t('appLock.guard.onlyLapwing'),
     permissionNeeded: <PermissionNeededCaption />,

@@ -124,7 +124,7 @@ export const protection = {
       action: 'Allow contacts',
     },
     storageUnreadable: {
-      title: 'Saved rules can’t be read',
+      title: 'Saved data can’t be read',
       message: 'Tap Repair at the top of this screen.',
     },
     passphraseUnavailable: {
@@ -214,7 +214,7 @@ export const protection = {
       batteryExemption: 'Battery saving was on',
       usageAccess: 'Usage access was off',
       contacts: 'Contacts were not allowed',
-      storageUnreadable: 'Saved rules could not be read',
+      storageUnreadable: 'Saved data could not be read',
       passphraseUnavailable: 'The passphrase could not be read',
       galleryFull: 'There was no room for photos',
       microphonePaused: 'The microphone waited for a tap',

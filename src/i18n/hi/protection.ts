@@ -121,7 +121,7 @@ export const protection: Translation<typeof english> = {
       action: 'संपर्कों की अनुमति दें',
     },
     storageUnreadable: {
-      title: 'सेव किए नियम पढ़े नहीं जा रहे',
+      title: 'सेव किया डेटा पढ़ा नहीं जा रहा',
       message: 'इस स्क्रीन में ऊपर “सुधारें” पर टैप करें।',
     },
     passphraseUnavailable: {
@@ -210,7 +210,7 @@ export const protection: Translation<typeof english> = {
       batteryExemption: 'बैटरी की बचत चालू थी',
       usageAccess: 'इस्तेमाल का ऐक्सेस बंद था',
       contacts: 'संपर्कों की अनुमति नहीं थी',
-      storageUnreadable: 'सेव किए नियम पढ़े नहीं जा सके',
+      storageUnreadable: 'सेव किया डेटा पढ़ा नहीं जा सका',
       passphraseUnavailable: 'पासफ़्रेज़ पढ़ा नहीं जा सका',
       galleryFull: 'फ़ोटो के लिए जगह नहीं थी',
       microphonePaused: 'माइक को टैप का इंतज़ार था',

@@ -20,7 +20,7 @@ import { usePorts } from '../../hooks/usePorts';
 import {
   selectUninstallGuardStatus,
   UNINSTALL_GUARD_PERMISSIONS,
-  type ProtectionStatus,
+  type LockStatus,
 } from '../../store/appLock/appLockSelectors';
 import {
   protectionRemoved,
@@ -31,7 +31,7 @@ import { enableUninstallGuard } from '../../store/appLock/uninstallGuardThunks';
 import { selectCredentialMethod } from '../../store/session/sessionSlice';
 import type { Tone } from '../../theme/palette';
 
-const STATUS_TONES: Record<ProtectionStatus, Tone> = {
+const STATUS_TONES: Record<LockStatus, Tone> = {
   off: 'neutral',
   on: 'safe',
   permissionNeeded: 'unknown',

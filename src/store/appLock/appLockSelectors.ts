@@ -20,7 +20,7 @@ import type { RootState } from '../types';
 export const APP_LOCK_PERMISSIONS = ['accessibility', 'overlay'] as const;
 export const UNINSTALL_GUARD_PERMISSIONS = ['deviceAdmin', ...APP_LOCK_PERMISSIONS] as const;
 
-export type ProtectionStatus = 'off' | 'on' | 'permissionNeeded';
+export type LockStatus = 'off' | 'on' | 'permissionNeeded';
 
 export function selectHasLockPrompt(state: RootState): boolean {
   return selectPromptTarget(state) !== null;
@@ -74,15 +74,15 @@ export function selectNeedsWindowMonitor(state: RootState): boolean {
   return selectLockedApps(state).length > 0 || selectUninstallGuard(state).isEnabled;
 }
 
-function selectEnabledStatus(state: RootState, kinds: readonly PermissionKind[]): ProtectionStatus {
+function selectEnabledStatus(state: RootState, kinds: readonly PermissionKind[]): LockStatus {
   return kinds.every((kind) => selectIsPermissionGranted(state, kind)) ? 'on' : 'permissionNeeded';
 }
 
-export function selectAppLockStatus(state: RootState): ProtectionStatus {
+export function selectAppLockStatus(state: RootState): LockStatus {
   return selectLockedAppCount(state) > 0 ? selectEnabledStatus(state, APP_LOCK_PERMISSIONS) : 'off';
 }
 
-export function selectUninstallGuardStatus(state: RootState): ProtectionStatus {
+export function selectUninstallGuardStatus(state: RootState): LockStatus {
   const { isEnabled } = selectUninstallGuard(state);
   return isEnabled ? selectEnabledStatus(state, UNINSTALL_GUARD_PERMISSIONS) : 'off';
 }
