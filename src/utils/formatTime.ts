@@ -39,8 +39,8 @@ function formatRelativeDay(timeMs: number, nowMs: number, monthStyle: 'short' | 
 
 /** Returns, for example, "7:02 AM". */
 export function formatClockTime(timeMs: number): string {
-  // ICU versions differ in the space character before the day period.
-  return formatWithOptions(timeMs, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, ' ');
+  // A no-break space keeps the day period on the line of its time.
+  return formatWithOptions(timeMs, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00a0');
 }
 
 /** Returns, for example, "12 December 2026". */

@@ -13,7 +13,7 @@ const NOW_MS = Date.parse('2026-12-25T09:41');
 afterEach(() => i18n.changeLanguage('en'));
 
 it.each([
-  ['2026-12-25T00:00', '12:00 AM'],
+  ['2026-12-25T00:00', '12:00\u00a0AM'],
   ['2026-12-24T23:59', 'Yesterday'],
   ['2026-12-21T12:00', 'Monday'],
   ['2026-12-19T00:00', 'Saturday'],
@@ -33,9 +33,9 @@ it.each([
 });
 
 it.each([
-  ['9:41 AM', formatClockTime],
+  ['9:41\u00a0AM', formatClockTime],
   ['25 December 2026', formatDate],
-  ['25 Dec 2026, 9:41 AM', formatDateTime],
+  ['25 Dec 2026, 9:41\u00a0AM', formatDateTime],
 ])('formats an absolute time as %s', (expected, formatTime) => {
   expect(formatTime(NOW_MS)).toBe(expected);
 });
