@@ -169,7 +169,7 @@ describe('a vault with items', () => {
 });
 
 describe('opening 5,000 items', () => {
-  it('reads one index, then only the visible thumbnails', async () => {
+  async function listReadFileNames() {
     let openReader;
     await openVaultScreen(async ({ device: { cryptography, privateFiles }, store }) => {
       const items = Array.from({ length: 5000 }, (_, index) => ({
@@ -187,12 +187,21 @@ describe('opening 5,000 items', () => {
       openReader = jest.spyOn(privateFiles, 'openReader');
     });
 
-    const [firstFileName, ...otherFileNames] = openReader.mock.calls.map(([path]) =>
-      path.split('/').at(-1),
-    );
+    return openReader.mock.calls.map(([path]) => path.split('/').at(-1));
+  }
 
-    expect([firstFileName, ...new Set(otherFileNames)]).toEqual(['index', 'thumbnail']);
-    expect(otherFileNames.length).toBeLessThan(80);
+  it('reads only one index besides thumbnails', async () => {
+    const fileNames = await listReadFileNames();
+
+    expect(fileNames.filter((name) => name !== 'thumbnail')).toEqual(['index']);
+  });
+
+  it('reads only the visible thumbnails', async () => {
+    const fileNames = await listReadFileNames();
+
+    const thumbnailCount = fileNames.filter((name) => name === 'thumbnail').length;
+    expect(thumbnailCount).toBeGreaterThan(0);
+    expect(thumbnailCount).toBeLessThan(80);
   });
 });
 

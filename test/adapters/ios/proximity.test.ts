@@ -14,7 +14,11 @@ function subscribeToCoveredSensor() {
   return { device, states, subscribe, unsubscribe };
 }
 
-it('delivers the current reading, then only changes', () => {
+it('delivers the current reading on subscription', () => {
+  expect(subscribeToCoveredSensor().states).toEqual([true]);
+});
+
+it('delivers only changed readings', () => {
   const { device, states } = subscribeToCoveredSensor();
 
   device.emit({ isNear: true });
