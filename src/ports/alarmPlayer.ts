@@ -21,7 +21,7 @@ export interface AlarmPlayer {
   getSoundingCauses(): string[];
   /**
    * Resolves to the largest sample in the first `durationMs` of the file at `uri`, where 1 is full
-   * scale; to null when the platform cannot measure it.
+   * scale; to null when the file cannot be decoded.
    */
   measurePeakLevel(uri: string, durationMs: number): Promise<number | null>;
   /** True while Do Not Disturb silences the alarm stream. */

@@ -6,11 +6,12 @@ import type { IosDevice } from '../../../modules/lapwing/src/iosDevice';
 import type { AlarmOutput, AlarmPlayer } from '../../ports/alarmPlayer';
 import type { CancelTask, Scheduler } from '../../ports/scheduler';
 import { logFailure, runLoggingFailure } from '../common/logFailure';
+import { createPeakLevelMeter } from '../common/peakLevel';
 import type { SoundAssets } from '../common/soundPlayer';
 
 interface AlarmDependencies {
   audio: Pick<typeof ExpoAudio, 'createAudioPlayer' | 'setAudioModeAsync'>;
-  device: Pick<IosDevice, 'prepareAudioOutput' | 'setTorchEnabled'>;
+  device: Pick<IosDevice, 'measurePeakLevel' | 'prepareAudioOutput' | 'setTorchEnabled'>;
   scheduler: Scheduler;
   soundAssets: SoundAssets;
   vibration: Pick<typeof Vibration, 'vibrate'>;
@@ -82,8 +83,7 @@ export function createIosAlarmPlayer(dependencies: AlarmDependencies): AlarmPlay
       stopOutput = startOutput(dependencies, output);
     },
     stopAlarm,
-    // expo-audio yields samples only while it plays them.
-    measurePeakLevel: () => Promise.resolve(null),
+    measurePeakLevel: createPeakLevelMeter(dependencies.device),
     // iOS does not restart a terminated app, and its Focus modes do not silence playback.
     getSoundingCauses: () => [],
     isAlarmStreamMuted: () => false,

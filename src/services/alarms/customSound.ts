@@ -37,7 +37,10 @@ async function findRefusal(
     return 'tooShort';
   }
   const peakLevel = await alarmPlayer.measurePeakLevel(uri, MAX_INTRO_DURATION_MS);
-  return peakLevel !== null && peakLevel < MIN_PEAK_LEVEL ? 'tooQuiet' : null;
+  if (peakLevel === null) {
+    return 'unplayable';
+  }
+  return peakLevel < MIN_PEAK_LEVEL ? 'tooQuiet' : null;
 }
 
 /** Copies `document` into private storage, so that the alarm does not depend on the original. */

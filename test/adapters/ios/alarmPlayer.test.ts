@@ -17,7 +17,11 @@ const OUTPUT = {
 function startAlarm(overrides = {}, prepareAudioOutput = jest.fn()) {
   const dependencies = {
     audio: createAudioLibrary(),
-    device: { prepareAudioOutput, setTorchEnabled: jest.fn(async () => {}) },
+    device: {
+      prepareAudioOutput,
+      setTorchEnabled: jest.fn(async () => {}),
+      measurePeakLevel: jest.fn(),
+    },
     scheduler: new FakeClock(),
     soundAssets: SOUND_ASSETS,
     vibration: { vibrate: jest.fn() },
@@ -116,4 +120,11 @@ it.each([
   alarmPlayer.stopAlarm();
 
   expect(device.setTorchEnabled.mock.calls.flat()).toEqual(expectedStates);
+});
+
+it('reports the native peak level of a sound file', async () => {
+  const { alarmPlayer, device } = startAlarm();
+  device.measurePeakLevel.mockResolvedValue(0.02);
+
+  expect(await alarmPlayer.measurePeakLevel(CUSTOM_URI, 3000)).toBe(0.02);
 });

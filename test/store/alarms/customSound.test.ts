@@ -44,7 +44,7 @@ describe('a sound picked from a file', () => {
     [0, 'tooQuiet'],
     [0.05, 'tooQuiet'],
     [0.5, null],
-    [null, null],
+    [null, 'unplayable'],
   ])('with the peak level %s has the refusal %s', async (peakLevel, expectedRefusal) => {
     const { refusal } = await pickFile({}, peakLevel);
 
