@@ -1,16 +1,8 @@
-import { z } from 'zod';
-
 import { selectStoredAlarms } from './alarmSelectors';
 import { alarmsRestored, storedAlarmsSchema } from './alarmsSlice';
 import { ALARM_MODES } from '../../services/alarms/alarmModes';
-import { readJsonEntry } from '../../utils/readJsonEntry';
-import { createTaskQueue } from '../../utils/taskQueue';
-import { writeKeystoreEntry } from '../persistence/keystoreThunks';
+import { startKeystoreReplica } from '../persistence/keystoreReplica';
 import type { ListenerContext } from '../types';
-
-const REPLICA_ENTRY_NAME = 'alarms';
-
-const replicaSchema = z.object({ version: z.literal(1), data: storedAlarmsSchema });
 
 /** Adopts an alarm that native code resumed, so that start-up never silences it. */
 export function restoreSoundingAlarms({ dispatch, ports }: ListenerContext): void {
@@ -24,20 +16,12 @@ export function restoreSoundingAlarms({ dispatch, ports }: ListenerContext): voi
   dispatch(alarmsRestored({ armedAtMs: {}, activeAlarms, isPocketAlarmPending: false }));
 }
 
-/** Keeps a replica in the keystore, so that a corrupt or full AsyncStorage disarms nothing. */
-export async function startAlarmReplication({
-  dispatch,
-  ports,
-  watchState,
-}: ListenerContext): Promise<void> {
-  const replica = await readJsonEntry(ports.keystore, REPLICA_ENTRY_NAME, replicaSchema).catch(
-    () => null,
-  );
-  if (replica !== null) {
-    dispatch(alarmsRestored(replica.data));
-  }
-  const enqueueTask = createTaskQueue();
-  watchState(selectStoredAlarms, (data) => {
-    void enqueueTask(() => dispatch(writeKeystoreEntry(REPLICA_ENTRY_NAME, { version: 1, data })));
+export function startAlarmReplication(context: ListenerContext): Promise<void> {
+  return startKeystoreReplica(context, {
+    entryName: 'alarms',
+    version: 1,
+    schema: storedAlarmsSchema,
+    selectData: selectStoredAlarms,
+    restoreData: (storedAlarms) => context.dispatch(alarmsRestored(storedAlarms)),
   });
 }

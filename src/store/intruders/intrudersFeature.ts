@@ -1,4 +1,4 @@
-import { startAttemptListeners } from './attemptListeners';
+import { startAlarmSettingReplication, startAttemptListeners } from './attemptListeners';
 import { startCaptureListeners } from './captureListeners';
 import { selectStoredIntruders } from './intruderSelectors';
 import { intrudersLoaded, storedIntrudersSchema } from './intrudersSlice';
@@ -18,7 +18,7 @@ export const intrudersFeature: StoreFeature = {
       createLoadedAction: intrudersLoaded,
     }),
   ],
-  startListeners: (context) => {
+  startListeners: async (context) => {
     startCaptureListeners(context);
     startAttemptListeners(context);
     startScreenLockListeners(context);
@@ -26,5 +26,6 @@ export const intrudersFeature: StoreFeature = {
       actionCreator: appUnlocked,
       effect: () => context.dispatch(backUpPhotoKey()),
     });
+    await startAlarmSettingReplication(context);
   },
 };

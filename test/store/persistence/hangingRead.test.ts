@@ -8,9 +8,10 @@ import { selectInterruptionEvents } from '../../../src/store/protection/protecti
 import { selectSettings, settingsChanged } from '../../../src/store/settings/settingsSlice';
 import { startFakeProcess } from '../../fakes/fakeDevice';
 import eventsV1 from '../../fixtures/storage/events.v1.json';
-import { flushPromises } from '../../support/startApp';
+import { flushPromises, startApp } from '../../support/startApp';
 import { receiveSms, startSmsApp } from '../../support/startSmsApp';
 import { getSoundingCauses, movePhone, startArmedApp } from '../alarms/armedApp';
+import { enableAlarm, failScreenLock } from '../intruders/intruderActions';
 
 async function restartWithHangingReads(
   portName,
@@ -77,6 +78,18 @@ describe('a slice whose read hangs', () => {
 
     expect(selectSettings(store.getState()).isOnboardingComplete).toBe(true);
   });
+});
+
+it('sounds the wrong-attempt alarm before the settings load', async () => {
+  const app = await restartWithHangingReads('keyValueStorage', async () => {
+    const firstApp = await startApp();
+    enableAlarm(firstApp);
+    return firstApp;
+  });
+
+  await failScreenLock(app);
+
+  expect(getSoundingCauses(app)).toEqual(['wrongAttempt']);
 });
 
 it('keeps an event that was logged before the event log loaded', async () => {

@@ -3,6 +3,7 @@ import { selectFailureRecords } from '../../../src/store/attempts/attemptsSlice'
 import { unlockWithBiometrics } from '../../../src/store/session/biometricThunks';
 import { unlockWithCredential } from '../../../src/store/session/credentialThunks';
 import { recoverWithCode } from '../../../src/store/session/recoveryThunks';
+import { selectSettings } from '../../../src/store/settings/settingsSlice';
 import keystoreEntries from '../../fixtures/credential/keystore.v1.json';
 import recoverySlot from '../../fixtures/credential/recovery.v1.json';
 import secrets from '../../fixtures/credential/secrets.json';
@@ -42,5 +43,11 @@ describe('the version 1 key formats', () => {
     const { store } = await launchWithFixtures();
 
     expect(selectArmedAtMs(store.getState(), 'motion')).toBe(1799400000000);
+  });
+
+  it('restore the wrong-attempt alarm', async () => {
+    const { store } = await launchWithFixtures();
+
+    expect(selectSettings(store.getState()).isWrongAttemptAlarmEnabled).toBe(true);
   });
 });
