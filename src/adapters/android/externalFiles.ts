@@ -1,8 +1,10 @@
+import type * as FileSystem from 'expo-file-system';
 import { z } from 'zod';
 
 import type { FilesBinding } from '../../../modules/lapwing/src/files';
 import type { ExternalFiles } from '../../ports/externalFiles';
-import { type DirectoryPicker, pickDirectory } from '../common/directoryPicker';
+import { pickDirectory } from '../common/directoryPicker';
+import { runAsPromise } from '../common/fileHandles';
 
 const DIRECTORY_MIME_TYPE = 'vnd.android.document/directory';
 /** With any other type, a provider appends that type's extension to the name. */
@@ -17,11 +19,11 @@ const entriesSchema = z.array(
 
 export function createAndroidExternalFiles(
   binding: FilesBinding,
-  picker: DirectoryPicker,
+  { Directory, File }: Pick<typeof FileSystem, 'Directory' | 'File'>,
 ): ExternalFiles {
   return {
     arePickedDocumentsCopies: false,
-    pickDirectory: () => pickDirectory(picker),
+    pickDirectory: () => pickDirectory(Directory),
     // The picker takes a persistable permission, so the URI itself stays valid.
     createBookmark: (directoryUri) => Promise.resolve(directoryUri),
     resolveBookmark: (bookmark) => Promise.resolve(bookmark),
@@ -47,6 +49,10 @@ export function createAndroidExternalFiles(
       };
     },
     renameEntry: (uri, name) => binding.renameDocument(uri, name),
-    deleteEntry: (uri) => binding.deleteDocument(uri),
+    // The photo picker's copy is a file in the cache, which has no document provider.
+    deleteEntry: (uri) =>
+      uri.startsWith('file:')
+        ? runAsPromise(() => new File(uri).delete())
+        : binding.deleteDocument(uri),
   };
 }

@@ -19,7 +19,7 @@ export function createAndroidVaultPorts(core: CorePorts): VaultPorts {
       AssetField.MODIFICATION_TIME,
       createAndroidDocumentViewer(IntentLauncher, FileSystem),
     ),
-    externalFiles: createAndroidExternalFiles(binding, FileSystem.Directory),
+    externalFiles: createAndroidExternalFiles(binding, FileSystem),
     galleryWriter: createAndroidGalleryWriter(binding, core.cryptography),
   };
 }

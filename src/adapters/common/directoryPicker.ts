@@ -6,7 +6,7 @@ const dismissalSchema = z.object({
   code: z.enum(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED']),
 });
 
-export type DirectoryPicker = Pick<typeof FileSystem.Directory, 'pickDirectoryAsync'>;
+type DirectoryPicker = Pick<typeof FileSystem.Directory, 'pickDirectoryAsync'>;
 
 /** Resolves to the directory's URI; to null when the picker is dismissed. */
 export async function pickDirectory(picker: DirectoryPicker): Promise<string | null> {

@@ -7,9 +7,15 @@ function createAdapter(bindingOverrides = {}, pickDirectoryAsync = jest.fn()) {
     writeStream: jest.fn(async () => {}),
     closeStream: jest.fn(async () => {}),
     createDocument: jest.fn(async () => 'content://tree/new'),
+    deleteDocument: jest.fn(async () => {}),
     ...bindingOverrides,
   };
-  return { binding, files: createAndroidExternalFiles(binding, { pickDirectoryAsync }) };
+  const deletedFileUris = [];
+  const fileSystem = {
+    Directory: { pickDirectoryAsync },
+    File: jest.fn((uri) => ({ delete: () => deletedFileUris.push(uri) })),
+  };
+  return { binding, deletedFileUris, files: createAndroidExternalFiles(binding, fileSystem) };
 }
 
 describe('createAndroidExternalFiles', () => {
@@ -47,6 +53,22 @@ describe('createAndroidExternalFiles', () => {
     await files[methodName]('content://tree', 'name');
 
     expect(binding.createDocument).toHaveBeenCalledWith('content://tree', mimeType, 'name');
+  });
+
+  it('deletes a document through its provider', async () => {
+    const { binding, files } = createAdapter();
+
+    await files.deleteEntry('content://a');
+
+    expect(binding.deleteDocument).toHaveBeenCalledWith('content://a');
+  });
+
+  it("deletes the photo picker's copy from the cache", async () => {
+    const { deletedFileUris, files } = createAdapter();
+
+    await files.deleteEntry('file:///cache/ImagePicker/a.jpg');
+
+    expect(deletedFileUris).toEqual(['file:///cache/ImagePicker/a.jpg']);
   });
 
   it('rejects a read that returns no bytes object', async () => {
