@@ -29,6 +29,11 @@ const MAX_DELETION_COUNT = 2000;
 /** Where expo-image-picker and expo-image-manipulator write plaintext, under the cache directory. */
 const COPY_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
+/** On Android 10, expo-media-library also gives a memory card's assets the primary volume's URI. */
+function getReadableAssetId(id: string): string {
+  return id.replace('content://media/external_primary/', 'content://media/external/');
+}
+
 /** The file of an edited or Live Photo can have another format than the asset's name states. */
 export function describeAssetFile(
   { File, Paths }: Pick<typeof FileSystem, 'File' | 'Paths'>,
@@ -62,7 +67,7 @@ export function createGallery(
         .limit(limit)
         .exeForMetadata();
       return assets.map(({ id, filename, mediaType, duration }) => ({
-        id,
+        id: getReadableAssetId(id),
         kind: mediaType === MediaType.VIDEO ? 'video' : 'photo',
         name: filename ?? id,
         durationMs: duration || null,

@@ -50,6 +50,14 @@ describe('createGallery', () => {
     ]);
   });
 
+  it('lists an Android 10 asset under the volume that includes memory cards', async () => {
+    const metadata = [{ id: 'content://media/external_primary/images/media/7' }];
+
+    expect(await createGallery(createLibraries({}, metadata)).listAssets(10)).toMatchObject([
+      { id: 'content://media/external/images/media/7' },
+    ]);
+  });
+
   it.each([
     ['file:///DCIM/Caf%C3%A9%2001.heic', 'Café 01.HEIC', 'image/heic'],
     ['file:///Adjustments/FullSizeRender.jpg', 'Café 01.jpg', 'image/jpeg'],
