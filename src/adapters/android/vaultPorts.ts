@@ -5,6 +5,7 @@ import { AssetField } from 'expo-media-library';
 import { createAndroidDocumentViewer } from './documentViewer';
 import { createAndroidExternalFiles } from './externalFiles';
 import { createAndroidGalleryWriter } from './galleryWriter';
+import { createAndroidThumbnailer } from './thumbnailer';
 import { getFilesBinding } from '../../../modules/lapwing/src/files';
 import type { CorePorts } from '../../ports/corePorts';
 import type { VaultPorts } from '../../ports/vaultPorts';
@@ -12,14 +13,16 @@ import { createMediaPermissionHandler, createMediaPorts } from '../common/mediaP
 
 export function createAndroidVaultPorts(core: CorePorts): VaultPorts {
   const binding = getFilesBinding();
+  // A downloaded picture has no creation time on Android.
+  const mediaPorts = createMediaPorts(
+    AssetField.MODIFICATION_TIME,
+    createAndroidDocumentViewer(IntentLauncher, FileSystem),
+  );
   core.permissions.handlers.media = createMediaPermissionHandler();
   return {
-    // A downloaded picture has no creation time on Android.
-    ...createMediaPorts(
-      AssetField.MODIFICATION_TIME,
-      createAndroidDocumentViewer(IntentLauncher, FileSystem),
-    ),
+    ...mediaPorts,
     externalFiles: createAndroidExternalFiles(binding, FileSystem),
     galleryWriter: createAndroidGalleryWriter(binding, core.cryptography),
+    thumbnailer: createAndroidThumbnailer(mediaPorts.thumbnailer),
   };
 }
