@@ -127,6 +127,7 @@ const config: ExpoConfig = {
     './plugins/withBackupExclusion.ts',
     './plugins/withConfigChanges.ts',
     './plugins/withFeedCheck.ts',
+    './plugins/withLapwingActivity.ts',
     './plugins/withOfflineRelease.ts',
     './plugins/withPhotoPermission.ts',
   ],
