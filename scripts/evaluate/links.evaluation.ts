@@ -40,7 +40,7 @@ function printSplitRates(
   label: string,
   checker: UrlChecker,
   hosts: string[],
-  target: Target,
+  target?: Target,
 ): void {
   printWarningRate(label, checker, hosts, target);
   printWarningRate('  held-out half', checker, hosts.filter(isHeldOut));
@@ -78,7 +78,8 @@ export default function evaluateUrlChecker(dataDirectory: string): void {
   const lookalikes = readHosts('phishing_idns.tsv', LOOKALIKE_CATEGORIES);
   printSplitRates('No list: look-alike IDNs', ruleChecker, lookalikes, { atLeast: 90 });
   for (const category of LOOKALIKE_CATEGORIES) {
-    printWarningRate(`  ${category}`, ruleChecker, readHosts('phishing_idns.tsv', [category]));
+    const hosts = readHosts('phishing_idns.tsv', [category]);
+    printSplitRates(`No list: ${category} IDNs`, ruleChecker, hosts);
   }
   printSplitRates('No list: legitimate IDNs', ruleChecker, readHosts('legitimate_idns.tsv'), {
     atMost: 1,
@@ -86,7 +87,7 @@ export default function evaluateUrlChecker(dataDirectory: string): void {
   const feedSample = signatureList.phishingDomains
     .split('\n')
     .filter((_, index) => index % FEED_SAMPLE_INTERVAL === 0);
-  printWarningRate('No list: phishing feed sample', ruleChecker, feedSample);
+  printSplitRates('No list: phishing feed sample', ruleChecker, feedSample);
 
   printSplitRates('Full list: popular hosts', fullChecker, readHosts('popular_hosts.tsv'), {
     atMost: 0.1,
