@@ -1,23 +1,30 @@
 import { parse } from 'tldts';
 
-import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
-import { isEnglishWord } from './englishWords';
+import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost, isUnrelatedWord } from './brands';
 import { isHostInDomains } from './host';
 import type { Imitation } from './linkThreat';
-import { LURE_WORD_PATTERN, splitWords } from './lureWords';
+import { LURE_WORD_PATTERN, splitWords, WEAK_LURE_WORD_PATTERN } from './lureWords';
+import { getSkeleton } from './skeleton';
 import { findDifference, isSingleEdit, isTransposition } from './textDifference';
 import type { WebAddress } from './webAddress';
 
 const MIN_LOOKALIKE_LENGTH = 5;
-/** From this length, a suffix or a repeated or transposed letter seldom gives an unrelated name. */
+/** From this length, a suffix or a typical typo seldom gives an unrelated name. */
 const MIN_LONG_NAME_LENGTH = 6;
 /** Any other single edit of a shorter name often does. */
 const MIN_SINGLE_EDIT_LENGTH = 9;
+const VOWEL_BETWEEN_CONSONANTS = /^[^aeiou][aeiou][^aeiou]$/;
+/** Many real banks and postal services have such names, one letter apart from each other. */
+const SHORT_INSTITUTION_NAME = /^[a-z]{1,4}(?:bank|post)$/;
+const SERIAL_NUMBER = /\d{5}/;
+/** A name and a common ending that more of the host follows. */
+const EMBEDDED_ADDRESS =
+  /(?<=^|\.)(?!www\.)[a-z\d-]+\.(?:(?:com?|gov|gouv)\.[a-z]{2}|com|gov|org)(?=[.-])/;
 /** Cheap endings, free app hosting and dynamic DNS, which the listed brands do not trade under. */
 const HIGH_RISK_SUFFIXES = new Set(
   splitWords(`
-    bond buzz cc cf cfd click cyou delivery ga gq help icu ml monster my.id quest rest sbs support
-    tk top vip xin xyz
+    biz.id bond buzz cc cf cfd click cyou delivery ga gq help icu ml monster my.id pw quest rest sbs
+    support tk top vip win xin xyz
     ddns.net duckdns.org dynv6.net firebaseapp.com hopto.org netlify.app pages.dev repl.co
     serveirc.com typedream.app vercel.app web.app webflow.io workers.dev yolasite.com
   `),
@@ -49,17 +56,22 @@ function findLongBrands(word: string): Brand[] {
 }
 
 function isTypoOf(word: string, name: string): boolean {
-  if (Math.abs(word.length - name.length) > 1) {
+  if (Math.abs(word.length - name.length) > 1 || SHORT_INSTITUTION_NAME.test(word)) {
     return false;
   }
   const difference = findDifference(word, name);
   const { index, added, removed } = difference;
   const isRepetition = added + removed === name[index - 1];
+  const isDroppedVowel =
+    added === '' && VOWEL_BETWEEN_CONSONANTS.test(name.slice(index - 1, index + 2));
+  const isMnSubstitution = isSingleEdit(difference) && ['mn', 'nm'].includes(added + removed);
   // A different last letter is usually a plural or a translation.
   const isInnerEdit = isSingleEdit(difference) && index < name.length - 1;
   return (
     isTransposition(difference) ||
     isRepetition ||
+    isDroppedVowel ||
+    isMnSubstitution ||
     (isInnerEdit && name.length >= MIN_SINGLE_EDIT_LENGTH)
   );
 }
@@ -68,10 +80,10 @@ function findMisspelledBrand(word: string): Brand | undefined {
   if (word.length < MIN_LOOKALIKE_LENGTH || brandsByName.has(word)) {
     return undefined;
   }
-  return (
+  const brand =
     brandsByFoldedName.get(foldAsciiLookalikes(word)) ??
-    findLongBrands(word).find(({ name }) => isTypoOf(word, name))
-  );
+    findLongBrands(word).find(({ name }) => isTypoOf(word, name));
+  return brand === undefined || isUnrelatedWord(word) ? undefined : brand;
 }
 
 /** Finds `paypa1.com` and `netfliix.example.com`, and marks the characters that differ. */
@@ -91,10 +103,16 @@ function findMisspelling(host: string, labels: string[]): Imitation | null {
   return null;
 }
 
-/** Tells whether `name` only starts an English word, as `revolut` starts `revolution`. */
+/** Tells whether `name` only starts an unrelated word, as `revolut` starts `revolution`. */
 function isAccidentalPrefix(name: string, word: string): boolean {
   const [firstPart = ''] = word.split(LURE_WORD_PATTERN);
-  return firstPart.startsWith(name) && isEnglishWord(firstPart);
+  // One more letter proves nothing, because it may start the next word, as in `twittershop`.
+  for (let length = name.length + 2; length <= firstPart.length; length += 1) {
+    if (isUnrelatedWord(firstPart.slice(0, length))) {
+      return true;
+    }
+  }
+  return firstPart.startsWith(name) && isUnrelatedWord(firstPart);
 }
 
 function findPrefixBrands(word: string): Brand[] {
@@ -103,7 +121,7 @@ function findPrefixBrands(word: string): Brand[] {
   );
 }
 
-/** Returns the brands whose name is a word of `label`, or, if long, starts one. */
+/** Returns the brands whose name is a word of `label`, also after `my`, or, if long, starts one. */
 function findNamedBrands(label: string): Brand[] {
   const words = label.split(WORD_SEPARATOR);
   const joinedWords = label
@@ -112,7 +130,8 @@ function findNamedBrands(label: string): Brand[] {
     // A short name after a lure word is more often a suffix, as in `accounting`.
     .filter((word) => word.length > MAX_SUFFIX_LENGTH || label.startsWith(word));
   return [...words, ...joinedWords].flatMap(
-    (word) => brandsByName.get(word) ?? findPrefixBrands(word),
+    (word) =>
+      brandsByName.get(word) ?? brandsByName.get(word.replace(/^my/, '')) ?? findPrefixBrands(word),
   );
 }
 
@@ -129,13 +148,19 @@ function findMisusedBrand(labels: string[], isRiskySite: boolean): Brand | undef
     findNamedBrands(label).filter(
       (brand) =>
         LURE_WORD_PATTERN.test(label.replace(brand.name, '-')) ||
-        (brand.isDistinctive && isRiskySite) ||
+        (brand.isDistinctive && (isRiskySite || WEAK_LURE_WORD_PATTERN.test(label))) ||
         containsAddress(labels, brand),
     ),
   )[0];
 }
 
-/** Finds an imitation of a listed brand that needs no character outside ASCII. */
+/** Finds `citytolls.com-pay.top`, whichever site the first part is the address of. */
+function findEmbeddedAddress(labels: string[]): Imitation | null {
+  const match = EMBEDDED_ADDRESS.exec(labels.join('.'));
+  return match && { imitatedDomain: match[0], markedIndexes: [] };
+}
+
+/** Finds an imitation of another site that needs no character outside ASCII. */
 export function findBrandImitation(host: string): Imitation | null {
   const { publicSuffix, domainWithoutSuffix, isPrivate, isIcann } = parse(host, {
     allowPrivateDomains: true,
@@ -144,21 +169,26 @@ export function findBrandImitation(host: string): Imitation | null {
   if (publicSuffix === null || domainWithoutSuffix === null || isGenuineHost(host)) {
     return null;
   }
+  const isHighRiskSuffix = HIGH_RISK_SUFFIXES.has(publicSuffix);
   // Brands own their name in more countries than a list can hold, as with `amazon.ie`.
   const isNationalSite =
     brandsByName.has(domainWithoutSuffix.replace(/-/g, '')) &&
     !isPrivate &&
-    (COUNTRY_CODE.test(publicSuffix) || !HIGH_RISK_SUFFIXES.has(publicSuffix));
+    (COUNTRY_CODE.test(publicSuffix) || !isHighRiskSuffix);
   if (isNationalSite || (isIcann && RESTRICTED_SUFFIX.test(publicSuffix))) {
     return null;
   }
   const labels = host.slice(0, -publicSuffix.length - 1).split('.');
   const isRiskySite =
-    HIGH_RISK_SUFFIXES.has(publicSuffix) || LURE_WORD_PATTERN.test(domainWithoutSuffix);
-  const brand = findMisusedBrand(labels, isRiskySite);
-  return brand === undefined
-    ? findMisspelling(host, labels)
-    : { imitatedDomain: brand.domain, markedIndexes: [] };
+    isHighRiskSuffix ||
+    LURE_WORD_PATTERN.test(domainWithoutSuffix) ||
+    // Hosting services add numbers to their customers' names.
+    (!isPrivate && SERIAL_NUMBER.test(domainWithoutSuffix));
+  const brand = findMisusedBrand(labels.map(getSkeleton), isRiskySite);
+  if (brand !== undefined) {
+    return { imitatedDomain: brand.domain, markedIndexes: [] };
+  }
+  return findMisspelling(host, labels) ?? (isHighRiskSuffix ? findEmbeddedAddress(labels) : null);
 }
 
 /** Finds `https://paypal.com@example.net`, where the brand's domain is only a user name. */

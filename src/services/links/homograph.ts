@@ -1,4 +1,10 @@
-import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
+import {
+  type Brand,
+  BRANDS,
+  foldAsciiLookalikes,
+  isCorrectlyAccentedHost,
+  isGenuineHost,
+} from './brands';
 import { hasAccentedEnglishWord } from './englishWords';
 import type { Imitation } from './linkThreat';
 import { isInLocalAlphabet, isOrdinarySpelling } from './orthographies';
@@ -70,7 +76,7 @@ function isLocalName(label: string, topLevelDomain: string): boolean {
     : !isAscii(topLevelDomain) || NON_LATIN_TOP_LEVEL_DOMAINS.has(topLevelDomain);
 }
 
-function isAccentedGenuineHost(displayHost: string, topLevelDomain: string): boolean {
+function isReservedForBrand(displayHost: string, topLevelDomain: string): boolean {
   return (
     BUNDLING_TOP_LEVEL_DOMAINS.has(topLevelDomain) &&
     isInLocalAlphabet(displayHost, topLevelDomain) &&
@@ -127,7 +133,7 @@ function findMarkedIndexes(labels: string[], deceptiveLabel: string): number[] {
 export function findHomograph(displayHost: string): Imitation | null {
   const labels = displayHost.split('.');
   const topLevelDomain = labels.pop() ?? '';
-  if (isAccentedGenuineHost(displayHost, topLevelDomain)) {
+  if (isCorrectlyAccentedHost(displayHost) || isReservedForBrand(displayHost, topLevelDomain)) {
     return null;
   }
   for (const label of labels.filter((candidate) => !isAscii(candidate))) {

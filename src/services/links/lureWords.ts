@@ -33,3 +33,14 @@ export const LURE_WORD_PATTERN = new RegExp(
     .concat(`(?<![a-z])(?:${STANDALONE_LURE_WORDS.join('|')})(?![a-z])`)
     .join('|'),
 );
+
+/**
+ * Stems of words for subscriptions, bills and prizes. They count only beside a distinctive name,
+ * because ordinary businesses join them to dictionary words, as in `visa-renewal`.
+ */
+export const WEAK_LURE_WORD_PATTERN = new RegExp(
+  splitWords(`
+    appeal deactivat expir fatura invoice membership notif overdue penalty postage prize reactivat
+    renew(?!able) renouvel restrict subscription
+  `).join('|'),
+);

@@ -15,7 +15,7 @@ interface Orthography {
 const ENGLISH_DIGRAPHS = /th|sh|ph|oo|ee|ck(?![aáeéiouyý])/;
 /** Where `c` is /ts/ or /dʒ/, native words write the hard sound with `k`. */
 const HARD_C = /^c[aoó]|c[lrt]|co[ilmn]/;
-const ROMANCE_FOREIGN_SEQUENCES = /[kw]|sh|oo|ing$/;
+const ROMANCE_FOREIGN_SEQUENCES = /[kw]|sh|(?<![cz])oo|ing$/;
 const IBERIAN_FOREIGN_SEQUENCES = [
   ROMANCE_FOREIGN_SEQUENCES,
   /th|ph|ff|tt|ee|eé|^s[cmpt]|[^aeiouslnrzáéíóú]y/,
@@ -52,6 +52,12 @@ const ORTHOGRAPHIES: Record<string, Orthography> = {
     letters: 'åæéø',
     topLevelDomains: ['dk', 'fo', 'gl', 'no', 'nu'],
     foreignSequences: [/[qxz]|ck|sh$|é(?!$)/, HARD_C],
+  },
+  // A diaeresis starts a new syllable after a vowel, as in `italië` and `coördinatie`.
+  dutch: {
+    letters: 'ëïö',
+    topLevelDomains: [],
+    foreignSequences: [/(?:^|[^eio])ë|(?:^|[^aeou])ï|[aou]ï(?![dens])|(?<![cz]o)ö/],
   },
   estonian: {
     letters: 'äõöüšž',

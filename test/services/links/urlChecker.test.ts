@@ -39,6 +39,13 @@ describe('homographs', () => {
     ['an accent on a brand under a country code', 'amazön.de', 'amazon.com'],
     ['an accent on a brand as a subdomain', 'itaú.example.com.br', 'itau.com.br'],
     ['an accent that anyone can register', 'pöstbank.de', 'postbank.de'],
+    ['an accent that the brand does not write', 'crédit-agricolé.fr', 'credit-agricole.fr'],
+    ["a brand's own accent under another ending", 'crédit-agricole.xyz', 'credit-agricole.fr'],
+    [
+      "a brand's accented domain as a subdomain",
+      'crédit-agricole.fr.example.net',
+      'credit-agricole.fr',
+    ],
     ['an accent on a misspelled brand', 'santandérr.com', 'santander.com'],
     ['an accent on an English word', 'gardenfúrniture.com', 'gardenfurniture.com'],
     ['accents of no single language', 'zøñka.com', 'zonka.com'],
@@ -73,6 +80,8 @@ describe('homographs', () => {
     'żółw.pl',
     'çiçekçi.com',
     'smørrebrød.com',
+    'coördinatie.com',
+    'coordenação.com',
     'пример.рф',
     'пример.com',
     'сахар.ru',
@@ -85,6 +94,13 @@ describe('homographs', () => {
   ])('accepts the ordinary name %s', (host) => {
     expect(findThreat(host)).toBeNull();
   });
+
+  it.each(['crédit-agricole.fr', 'www.société-générale.fr', 'işbank.com.tr'])(
+    'accepts the correctly accented brand domain %s',
+    (host) => {
+      expect(findThreat(host)).toBeNull();
+    },
+  );
 });
 
 describe('IP addresses', () => {
@@ -140,6 +156,33 @@ describe('ASCII imitations', () => {
     ['https://paypal.com@sites.google.com/view/a', 'paypal.com'],
   ])('reports %s as an imitation of %s', (url, imitatedDomain) => {
     expect(findThreat(url)).toMatchObject({ rule: 'brandImitation', imitatedDomain });
+  });
+
+  it.each([
+    ['a dropped vowel', 'amzon.com', 'amazon.com'],
+    ['an n for an m', 'sansung.com', 'samsung.com'],
+    ['a subscription word', 'netflix-renew.com', 'netflix.com'],
+    ['an accented lure word', 'ameli-sécurité.fr', 'ameli.fr'],
+    ['the prefix my', 'mydpd-reschedule.net', 'dpd.com'],
+    ['a serial number', 'airbnb.listing-20481.com', 'airbnb.com'],
+    ["an unlisted site's address", 'citytolls.com-pay.top', 'citytolls.com'],
+    ["an unlisted site's national address", 'www.townbank.co.uk.example.xyz', 'townbank.co.uk'],
+  ])('names the site imitated with %s', (_description, url, imitatedDomain) => {
+    expect(findThreat(url)).toMatchObject({ rule: 'brandImitation', imitatedDomain });
+  });
+
+  it.each([
+    ['an English word that is one typo from a brand', 'signpost.com'],
+    ["another language's word that is one typo from a brand", 'titkok.hu'],
+    ['a bank that is one letter from another bank', 'combank.example'],
+    ["a word that starts with a brand's name", 'interactivemaps.netlify.app'],
+    ['a subscription word beside a dictionary word', 'visa-renewal.com'],
+    ['a word that starts with a subscription word', 'samsung-renewables.com'],
+    ["a phrase that spells a brand's name", 'mobilepayments.com'],
+    ["a hosting service's serial number", 'spotify-charts-20481.herokuapp.com'],
+    ['an address inside a host with an ordinary ending', 'journal.com.proxy.example.se'],
+  ])('accepts %s', (_description, url) => {
+    expect(findThreat(url)).toBeNull();
   });
 
   it('marks the swapped character', () => {
