@@ -109,7 +109,9 @@ export function createGallery(
         mimeType: asset.mimeType ?? null,
         sizeBytes: null,
         durationMs: asset.duration ?? null,
-        isTemporaryCopy: true,
+        // On Android the library returns the original's URI when it cannot determine the media type.
+        isTemporaryCopy: asset.uri.startsWith(Paths.cache.uri),
+        isLocationRedacted: true,
       }));
     },
     deleteCopies: () =>

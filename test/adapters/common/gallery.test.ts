@@ -26,7 +26,7 @@ function createLibraries(assetMethods = {}, metadata = []) {
     fileSystem: {
       Directory: jest.fn((_parent, name) => createEntry(name)),
       File: jest.fn((_parent, name) => ({ type: MIME_TYPES[path.extname(name).toLowerCase()] })),
-      Paths: { basename: path.basename, extname: path.extname },
+      Paths: { basename: path.basename, cache: { uri: 'file:///cache/' }, extname: path.extname },
     },
     imagePicker: {
       launchImageLibraryAsync: jest.fn(async () => ({ assets: null })),
@@ -99,6 +99,19 @@ describe('createGallery', () => {
 
     expect(await createGallery(libraries).pickCopies()).toMatchObject(expectedFiles);
   });
+
+  it.each(['content://documents/document/7', 'file:///storage/emulated/0/DCIM/1.raw'])(
+    'does not mark the picked original %s for deletion',
+    async (uri) => {
+      const libraries = createLibraries();
+      const assets = [{ type: null, uri }];
+      libraries.imagePicker.launchImageLibraryAsync.mockResolvedValue({ assets });
+
+      expect(await createGallery(libraries).pickCopies()).toMatchObject([
+        { uri, isTemporaryCopy: false, isLocationRedacted: true },
+      ]);
+    },
+  );
 
   it('deletes the plaintext that each library leaves', async () => {
     const libraries = createLibraries();
