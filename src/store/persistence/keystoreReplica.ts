@@ -1,8 +1,7 @@
 import { z, type ZodType } from 'zod';
 
-import { writeKeystoreEntry } from './keystoreThunks';
+import { createSliceWriter } from './sliceWriter';
 import { readJsonEntry } from '../../utils/readJsonEntry';
-import { createTaskQueue } from '../../utils/taskQueue';
 import type { ListenerContext, RootState } from '../types';
 
 interface ReplicaOptions<Data> {
@@ -18,16 +17,19 @@ interface ReplicaOptions<Data> {
  * that a corrupt, slow or full AsyncStorage turns no alarm off.
  */
 export async function startKeystoreReplica<Data>(
-  { dispatch, ports, watchState }: ListenerContext,
+  context: ListenerContext,
   { entryName, version, schema, selectData, restoreData }: ReplicaOptions<Data>,
 ): Promise<void> {
+  const { keystore } = context.ports;
   const entrySchema = z.object({ version: z.literal(version), data: schema });
-  const entry = await readJsonEntry(ports.keystore, entryName, entrySchema).catch(() => null);
+  const entry = await readJsonEntry(keystore, entryName, entrySchema).catch(() => null);
   if (entry !== null) {
     restoreData(entry.data);
   }
-  const enqueueTask = createTaskQueue();
-  watchState(selectData, (data) => {
-    void enqueueTask(() => dispatch(writeKeystoreEntry(entryName, { version, data })));
+  const requestWrite = createSliceWriter(context, {
+    name: `keystore.${entryName}`,
+    writeState: (state) =>
+      keystore.setEntry(entryName, JSON.stringify({ version, data: selectData(state) })),
   });
+  context.watchState(selectData, requestWrite);
 }

@@ -51,9 +51,13 @@ async function startSlicePersistence(
   context: ListenerContext,
   slice: PersistedSlice,
 ): Promise<void> {
-  const { dispatch, getState, startListening } = context;
-  const { name, selectData } = slice;
-  const requestWrite = createSliceWriter(context, slice);
+  const { dispatch, getState, ports, startListening } = context;
+  const { name, selectData, serializeState, storageKey, writeDelayMs } = slice;
+  const requestWrite = createSliceWriter(context, {
+    name,
+    writeDelayMs,
+    writeState: (state) => ports.keyValueStorage.setItem(storageKey, serializeState(state)),
+  });
 
   const { status } = await loadSlice(context, slice);
   dispatch(sliceStatusChanged({ name, status: status === 'loaded' ? 'saved' : 'unreadable' }));

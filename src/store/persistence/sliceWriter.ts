@@ -1,15 +1,21 @@
-import type { PersistedSlice } from './persistedSlice';
 import { sliceStatusChanged } from './persistenceSlice';
 import { SECOND_MS } from '../../constants/time';
 import { createTaskQueue } from '../../utils/taskQueue';
-import type { ListenerContext } from '../types';
+import type { ListenerContext, RootState } from '../types';
 
 const RETRY_DELAY_MS = 30 * SECOND_MS;
+
+interface SliceWriterOptions {
+  /** The name under which the outcome of each write is reported. */
+  name: string;
+  writeDelayMs?: number;
+  writeState: (state: RootState) => Promise<void>;
+}
 
 /** Returns a function that requests a write. Requests coalesce, and a failed write is retried. */
 export function createSliceWriter(
   { dispatch, getState, ports }: ListenerContext,
-  slice: PersistedSlice,
+  { name, writeDelayMs = 0, writeState }: SliceWriterOptions,
 ): () => void {
   const enqueueTask = createTaskQueue();
   let isWritePending = false;
@@ -19,10 +25,10 @@ export function createSliceWriter(
     isWritePending = false;
     cancelRetry?.();
     try {
-      await ports.keyValueStorage.setItem(slice.storageKey, slice.serializeState(getState()));
-      dispatch(sliceStatusChanged({ name: slice.name, status: 'saved' }));
+      await writeState(getState());
+      dispatch(sliceStatusChanged({ name, status: 'saved' }));
     } catch {
-      dispatch(sliceStatusChanged({ name: slice.name, status: 'writeFailed' }));
+      dispatch(sliceStatusChanged({ name, status: 'writeFailed' }));
       cancelRetry = ports.scheduler.scheduleTask(RETRY_DELAY_MS, requestWrite);
     }
   }
@@ -32,10 +38,10 @@ export function createSliceWriter(
       return;
     }
     isWritePending = true;
-    if (slice.writeDelayMs === 0) {
+    if (writeDelayMs === 0) {
       void enqueueTask(writeSlice);
     } else {
-      ports.scheduler.scheduleTask(slice.writeDelayMs, () => void enqueueTask(writeSlice));
+      ports.scheduler.scheduleTask(writeDelayMs, () => void enqueueTask(writeSlice));
     }
   }
 
