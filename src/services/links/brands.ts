@@ -34,7 +34,6 @@ export function foldAsciiLookalikes(text: string): string {
 const brandDomains = Object.values(brandList.domainsByCategory).flat();
 const dictionaryWords = new Set(brandList.dictionaryWords);
 const unrelatedWords = new Set(brandList.unrelatedWords);
-const accentedDomains = new Set(brandList.accentedDomains);
 const genuineDomains = new Set([...brandDomains, ...brandList.genuineDomains]);
 
 export const BRANDS: Brand[] = brandDomains.map((domain) => {
@@ -50,11 +49,6 @@ export const BRANDS: Brand[] = brandDomains.map((domain) => {
 /** Tells whether `host` belongs to a brand, or to a service that carries brands' names by design. */
 export function isGenuineHost(host: string): boolean {
   return isHostInDomains(host, genuineDomains);
-}
-
-/** Tells whether `displayHost` is a brand's domain with the accents that its name really has. */
-export function isCorrectlyAccentedHost(displayHost: string): boolean {
-  return isHostInDomains(displayHost, accentedDomains);
 }
 
 /** Tells whether `word` has a meaning of its own, so that it resembles a brand only by chance. */

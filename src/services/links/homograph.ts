@@ -1,10 +1,4 @@
-import {
-  type Brand,
-  BRANDS,
-  foldAsciiLookalikes,
-  isCorrectlyAccentedHost,
-  isGenuineHost,
-} from './brands';
+import { type Brand, BRANDS, foldAsciiLookalikes, isGenuineHost } from './brands';
 import { hasAccentedEnglishWord } from './englishWords';
 import type { Imitation } from './linkThreat';
 import { isInLocalAlphabet, isOrdinarySpelling } from './orthographies';
@@ -133,7 +127,7 @@ function findMarkedIndexes(labels: string[], deceptiveLabel: string): number[] {
 export function findHomograph(displayHost: string): Imitation | null {
   const labels = displayHost.split('.');
   const topLevelDomain = labels.pop() ?? '';
-  if (isCorrectlyAccentedHost(displayHost) || isReservedForBrand(displayHost, topLevelDomain)) {
+  if (isReservedForBrand(displayHost, topLevelDomain)) {
     return null;
   }
   for (const label of labels.filter((candidate) => !isAscii(candidate))) {
