@@ -5,3 +5,9 @@ export interface FileSharing {
    */
   shareFile(uri: string, mimeType: string): Promise<void>;
 }
+
+/** Exists where the share sheet is drawn inside the app, above the security overlay. */
+export interface ShareSheetControl {
+  /** Cancels the open share sheet, if there is one. Never throws. */
+  dismissShareSheet(): void;
+}

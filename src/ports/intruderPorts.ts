@@ -1,5 +1,5 @@
 import type { DeviceAdmin } from './deviceAdmin';
-import type { FileSharing } from './fileSharing';
+import type { FileSharing, ShareSheetControl } from './fileSharing';
 import type { ForegroundCamera, SelfieCamera } from './selfieCamera';
 
 export interface IntruderPorts {
@@ -8,4 +8,5 @@ export interface IntruderPorts {
   deviceAdmin: DeviceAdmin | null;
   fileSharing: FileSharing;
   foregroundCamera: ForegroundCamera;
+  shareSheetControl: ShareSheetControl | null;
 }

@@ -14,6 +14,7 @@ import { protectionFeature } from './protection/protectionFeature';
 import { scanFeature } from './scan/scanFeature';
 import { sessionFeature } from './session/sessionFeature';
 import { settingsFeature } from './settings/settingsFeature';
+import { sharingFeature } from './sharing/sharingFeature';
 import { smsFeature } from './sms/smsFeature';
 import { spamFeature } from './spam/spamFeature';
 import type { StoreFeature } from './types';
@@ -29,6 +30,7 @@ export const STORE_FEATURES: StoreFeature[] = [
   overlayFeature,
   alarmsFeature,
   sessionFeature,
+  sharingFeature,
   intrudersFeature,
   smsFeature,
   vaultFeature,

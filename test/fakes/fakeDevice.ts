@@ -38,6 +38,8 @@ const PORTS_ABSENT_ON_IOS = {
   backgroundPolicy: null,
 };
 
+const PORTS_ABSENT_ON_ANDROID = { shareSheetControl: null };
+
 /** A phone: one fake per port, under the port's name. It outlives the app's processes. */
 export function createFakeDevice(cryptography: Cryptography, platform: FakePlatform) {
   const core = createCoreFakes(
@@ -65,9 +67,8 @@ export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
 /** Starts a process on `device`, with the ports that its platform has. */
 export function startFakeProcess({ platform, ...fakes }: FakeDevice): FakeProcess {
-  const process = createFakeProcess(
-    platform === 'ios' ? { ...fakes, ...PORTS_ABSENT_ON_IOS } : fakes,
-  );
+  const absentPorts = platform === 'ios' ? PORTS_ABSENT_ON_IOS : PORTS_ABSENT_ON_ANDROID;
+  const process = createFakeProcess({ ...fakes, ...absentPorts });
   return {
     ports: process.ports,
     endProcess: () => {

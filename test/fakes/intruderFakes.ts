@@ -2,6 +2,7 @@ import type { CoreFakes } from './coreFakes';
 import { FakeDeviceAdmin } from './fakeDeviceAdmin';
 import { FakeFileSharing } from './fakeFileSharing';
 import { FakeSelfieCamera } from './fakeSelfieCamera';
+import { FakeShareSheetControl } from './fakeShareSheetControl';
 import type { IntruderPorts } from '../../src/ports/intruderPorts';
 
 export const INTRUDER_PORTS_ABSENT_ON_IOS = {
@@ -15,5 +16,6 @@ export function createIntruderFakes(core: CoreFakes) {
     deviceAdmin: new FakeDeviceAdmin(core),
     fileSharing: new FakeFileSharing(core.privateFiles),
     foregroundCamera: new FakeSelfieCamera(),
+    shareSheetControl: new FakeShareSheetControl(),
   } satisfies IntruderPorts;
 }

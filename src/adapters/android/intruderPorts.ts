@@ -18,5 +18,6 @@ export function createAndroidIntruderPorts(core: CorePorts): IntruderPorts {
     ...createCommonIntruderPorts(core),
     backgroundCamera: createBackgroundCamera(getSelfieBinding()),
     deviceAdmin: createDeviceAdmin(adminBinding, getSharedEventQueue()),
+    shareSheetControl: null,
   };
 }
