@@ -2,13 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import AppIcon from '../../components/AppIcon';
-import Button from '../../components/Button';
+import ProtectedAppList from '../../components/appLock/ProtectedAppList';
 import RecoveryCodeRequiredDialog from '../../components/credential/RecoveryCodeRequiredDialog';
-import IconButton from '../../components/IconButton';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
-import Logo from '../../components/Logo';
 import PermissionNeeded from '../../components/permissions/PermissionNeeded';
 import Screen from '../../components/Screen';
 import ScreenHeader from '../../components/ScreenHeader';
@@ -23,7 +20,6 @@ import {
   type LockStatus,
 } from '../../store/appLock/appLockSelectors';
 import {
-  protectionRemoved,
   selectUninstallGuard,
   uninstallGuardToggled,
 } from '../../store/appLock/uninstallGuardSlice';
@@ -42,7 +38,7 @@ export default function UninstallGuardScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { packageInventory } = usePorts();
-  const { isEnabled, protectedApps } = useAppSelector(selectUninstallGuard);
+  const { isEnabled } = useAppSelector(selectUninstallGuard);
   const status = useAppSelector(selectUninstallGuardStatus);
   const credentialMethod = useAppSelector(selectCredentialMethod);
   const [isRecoveryDialogVisible, setIsRecoveryDialogVisible] = useState(false);
@@ -69,8 +65,8 @@ export default function UninstallGuardScreen(): ReactElement {
       onBack={() => navigation.goBack()}
     />
   );
-  return (
-    <Screen header={header}>
+  const controls = (
+    <>
       <ListGroup>
         <SwitchRow
           icon="trash-bin-outline"
@@ -91,37 +87,10 @@ export default function UninstallGuardScreen(): ReactElement {
           }}
         />
       )}
-      <SectionLabel
-        label={t(`appLock.guard.${status === 'on' ? 'protectedApps' : 'appsToProtect'}`)}
-      />
-      <ListGroup>
-        <ListRow
-          leading={<Logo size={42} />}
-          title={t('common.appName')}
-          subtitle={t('appLock.guard.lapwingDetail')}
-        />
-        {protectedApps.map(({ packageName, label }) => (
-          <ListRow
-            key={packageName}
-            leading={<AppIcon packageName={packageName} label={label} />}
-            title={label}
-            control={
-              <IconButton
-                variant="plain"
-                icon="remove-circle-outline"
-                label={t('appLock.guard.remove', { label })}
-                onPress={() => dispatch(protectionRemoved(packageName))}
-              />
-            }
-          />
-        ))}
-      </ListGroup>
-      <Button
-        variant="outline"
-        icon="add"
-        label={t('appLock.guard.choose')}
-        onPress={() => navigation.navigate('ProtectedApps')}
-      />
+    </>
+  );
+  const limits = (
+    <>
       <SectionLabel label={t('appLock.guard.limits')} />
       <ListGroup>
         <ListRow
@@ -142,6 +111,11 @@ export default function UninstallGuardScreen(): ReactElement {
           onPress={openAdminSettings}
         />
       </ListGroup>
+    </>
+  );
+  return (
+    <Screen header={header} isScrollable={false}>
+      <ProtectedAppList header={controls} footer={limits} />
       <RecoveryCodeRequiredDialog
         isVisible={isRecoveryDialogVisible}
         onDismiss={() => setIsRecoveryDialogVisible(false)}
