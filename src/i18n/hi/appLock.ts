@@ -15,7 +15,7 @@ export const appLock: Translation<typeof english> = {
     overlay: 'पिन पूछने के लिए Lapwing को दूसरे ऐप के ऊपर दिखने दें।',
   },
   suggestions: {
-    settings: 'ताकि कोई और लॉक न हटाए',
+    settings: 'ताकि दूसरे लोग लॉक न हटाएँ',
     money: 'इससे पैसे खर्च हो सकते हैं',
     photos: 'इसमें आपकी फ़ोटो हैं',
     messages: 'इसमें आपकी बातचीत है',
@@ -60,7 +60,7 @@ export const appLock: Translation<typeof english> = {
   },
   prompt: {
     app: '{{label}} लॉक है',
-    uninstall: '{{label}} सुरक्षित है',
+    uninstall: '{{label}} पर गार्ड लगा है',
     drawPattern: 'अपना पैटर्न बनाएँ',
     usePattern: 'पैटर्न से खोलें',
     pin: {
@@ -78,21 +78,21 @@ export const appLock: Translation<typeof english> = {
   },
   guard: {
     title: 'अनइंस्टॉल गार्ड',
-    summary: 'दूसरों को आपके ऐप हटाने से रोके',
+    summary: 'ताकि दूसरे लोग आपके ऐप न हटाएँ',
     onlyLapwing: 'Lapwing को बचाता है',
     protectedCount_one: 'Lapwing और {{count}} अन्य ऐप',
     protectedCount_other: 'Lapwing और {{count}} अन्य ऐप',
     toggle: 'अनइंस्टॉल से पहले पूछें',
     toggleDetail: { pin: 'आपका Lapwing पिन लगेगा', password: 'आपका Lapwing पासवर्ड लगेगा' },
-    protectedApps: 'सुरक्षित ऐप',
-    appsToProtect: 'सुरक्षा के लिए चुने ऐप',
+    protectedApps: 'गार्ड वाले ऐप',
+    appsToProtect: 'गार्ड के लिए चुने ऐप',
     lapwingDetail: 'डिवाइस एडमिन के तौर पर हमेशा शामिल',
     choose: 'ऐप चुनें',
     chosenCount_one: '{{count}} ऐप चुना गया',
     chosenCount_other: '{{count}} ऐप चुने गए',
     preinstalledNote: 'फ़ोन के सिस्टम ऐप अनइंस्टॉल नहीं हो सकते, इसलिए वे सूची में नहीं हैं।',
-    remove: '{{label}} की सुरक्षा हटाएँ',
-    limitReached: '{{maxCount}} ऐप तक सुरक्षित हो सकते हैं। पहले कोई दूसरा हटाएँ।',
+    remove: '{{label}} से गार्ड हटाएँ',
+    limitReached: 'गार्ड {{maxCount}} ऐप तक पर लग सकता है। पहले किसी दूसरे ऐप से गार्ड हटाएँ।',
     permissions: {
       deviceAdmin: 'Lapwing को डिवाइस एडमिन बनाएँ, ताकि वह अनइंस्टॉल न हो सके।',
       accessibility: 'सुलभता में Lapwing चालू करें, ताकि वह अनइंस्टॉल स्क्रीन देख सके।',
@@ -100,7 +100,7 @@ export const appLock: Translation<typeof english> = {
     limits: 'काम की बातें',
     bypassTitle: 'सेफ़ मोड में यह नहीं रोक पाता',
     bypassDetail:
-      'कंप्यूटर, ऐप स्टोर और कुछ होम स्क्रीन से भी ऐप हट सकते हैं। सुरक्षित ऐप हटने पर Lapwing आपको बताता है।',
+      'कंप्यूटर, ऐप स्टोर और कुछ होम स्क्रीन से भी ऐप हट सकते हैं। गार्ड वाला ऐप हटने पर Lapwing आपको बताता है।',
     lockSettingsTitle: 'सेटिंग और ऐप स्टोर लॉक करें',
     lockSettingsDetail: 'वरना कोई वहाँ से गार्ड बंद या ऐप अनइंस्टॉल कर सकता है।',
     removeLapwingTitle: 'आप Lapwing कभी भी हटा सकते हैं',
@@ -119,6 +119,6 @@ export const appLock: Translation<typeof english> = {
     adminDeactivated: 'Lapwing अनइंस्टॉल हो सकता है',
     adminDeactivatedDetail: 'वह अब डिवाइस एडमिन नहीं है',
     appRemoved: '{{label}} अनइंस्टॉल किया गया',
-    appRemovedDetail: 'यह आपके सुरक्षित ऐप में से था',
+    appRemovedDetail: 'इस ऐप पर गार्ड लगा था',
   },
 };

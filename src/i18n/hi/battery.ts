@@ -61,7 +61,7 @@ export const battery: Translation<typeof english> = {
   drainAlert: {
     title: 'असामान्य खपत',
     overnightTitle: 'रात में असामान्य खपत',
-    detail: 'हर घंटे {{rate}}%, आम तौर पर {{baselineRate}}%',
+    detail: 'हर घंटे {{rate}}%, सामान्य {{baselineRate}}%',
     notificationTitle: 'बैटरी की असामान्य खपत',
     notificationBody: 'स्क्रीन बंद रहते बैटरी हर घंटे {{rate}}% घटी। आम तौर पर {{baselineRate}}% घटती है।',
   },
@@ -83,7 +83,7 @@ export const battery: Translation<typeof english> = {
     measuring: 'माप जारी है',
     labels: { rated: 'सेहत', peak: 'इंस्टॉल के बाद से सेहत' },
     details: {
-      rated: '{{ratedCapacity}} में से करीब {{capacity}} mAh क्षमता',
+      rated: '{{ratedCapacity}} में से करीब {{capacity}} mAh',
       peak: 'क्षमता करीब {{capacity}} mAh है। पूरी गिरावट देखने के लिए नई बैटरी की क्षमता डालें।',
       measuring: 'आम इस्तेमाल में एक-दो दिन लगते हैं',
     },

@@ -14,7 +14,7 @@ export const common: Translation<typeof english> = {
   delete: 'मिटाएँ',
   digitsEntered_one: '{{count}} अंक डाला गया',
   digitsEntered_other: '{{count}} अंक डाले गए',
-  dismiss: 'हटाएँ',
+  dismiss: 'खारिज करें',
   done: 'हो गया',
   hideText: 'टेक्स्ट छिपाएँ',
   loading: 'लोड हो रहा है',

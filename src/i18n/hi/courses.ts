@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const courses: Translation<typeof english> = {
   title: 'कोर्स',
   subtitle: 'तीन-तीन मिनट में सुरक्षित आदतें',
-  completedCourses: '{{courseCount}} में से {{completedCount}} पूरे',
+  completedCourses: 'पूरे हुए: {{courseCount}} में से {{completedCount}}',
   completedLessons: '{{lessonCount}} में से {{completedCount}} पाठ',
   percent: '{{percent}}%',
   allCourses: 'सभी कोर्स',
@@ -25,7 +25,7 @@ export const courses: Translation<typeof english> = {
     scams: { title: 'ठगी के मैसेज और लिंक', summary: 'टैप करने से पहले चाल पहचानें' },
     passwords: { title: 'पासवर्ड और साइन-इन', summary: 'मज़बूत पासवर्ड और दूसरा ताला' },
     theft: { title: 'फ़ोन की चोरी', summary: 'पहले और बाद में क्या करें' },
-    stalkerware: { title: 'जासूसी ऐप', summary: 'अगर लगे कि फ़ोन पर किसी की नज़र है' },
+    stalkerware: { title: 'जासूसी ऐप', summary: 'अगर फ़ोन की निगरानी का शक हो' },
     permissions: { title: 'ऐप की अनुमतियाँ', summary: 'ऐप को उतना ही दें जितना ज़रूरी हो' },
     wifi: { title: 'पब्लिक वाई-फ़ाई', summary: 'असली खतरे और गलतफ़हमियाँ' },
   },

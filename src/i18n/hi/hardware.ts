@@ -68,10 +68,10 @@ export const hardware: Translation<typeof english> = {
     unused: 'ऐक्सेस है, इस्तेमाल नहीं दिखा',
   },
   notMonitored: 'निगरानी नहीं हुई',
-  lastUse: 'आखिरी बार: {{time}}',
-  lastLikelyUse: 'शायद आखिरी बार: {{time}}',
-  backgroundUseCount_one: 'बैकग्राउंड में शायद {{count}} बार',
-  backgroundUseCount_other: 'बैकग्राउंड में शायद {{count}} बार',
+  lastUse: 'पिछला इस्तेमाल: {{time}}',
+  lastLikelyUse: 'पिछला संभावित इस्तेमाल: {{time}}',
+  backgroundUseCount_one: 'शायद {{count}} बार बैकग्राउंड में इस्तेमाल',
+  backgroundUseCount_other: 'शायद {{count}} बार बैकग्राउंड में इस्तेमाल',
   unknownApp: 'अज्ञात ऐप',
   unknownAppDetail: 'कॉल थी, या ऐप का अंदाज़ा नहीं लगा',
   removedApp: 'हटाया गया ऐप',
@@ -80,11 +80,11 @@ export const hardware: Translation<typeof english> = {
   listIncomplete: { title: 'कुछ ऐप की जानकारी नहीं मिली', message: 'इस सूची में कुछ ऐप छूटे हो सकते हैं।' },
   settingsFailed: 'सेटिंग का पेज नहीं खुला।',
   explanation: {
-    title: 'यह कैसे काम करती है',
+    title: 'यह कैसे काम करता है',
     likely: {
       title: 'अंदाज़ा है, पक्की बात नहीं',
       message:
-        'Android ऐप का नाम नहीं बताता। Lapwing उस ऐक्सेस वाले ऐप का नाम देता है जो स्क्रीन पर था, या जो अकेला बैकग्राउंड में रिकॉर्ड कर सकता था।',
+        'Android यह नहीं बताता कि ऐप कौन-सा है। Lapwing उस ऐक्सेस वाले ऐप का नाम देता है जो स्क्रीन पर था, या जो अकेला बैकग्राउंड में रिकॉर्ड कर सकता था।',
     },
     unknown: {
       title: 'अज्ञात ऐप',

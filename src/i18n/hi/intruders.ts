@@ -10,7 +10,7 @@ export const intruders: Translation<typeof english> = {
   newCount_one: '{{count}} नई',
   newCount_other: '{{count}} नई',
   fullBadge: 'जगह नहीं',
-  damagedTile: 'खुल नहीं सकती',
+  damagedTile: 'फ़ोटो नहीं खुली',
   triggers: { appUnlock: 'Lapwing अनलॉक', appLock: 'लॉक किया ऐप', screenLock: 'लॉक स्क्रीन' },
   empty: {
     title: 'किसी घुसपैठिए की फ़ोटो नहीं',
@@ -52,7 +52,7 @@ export const intruders: Translation<typeof english> = {
       screenLock: 'लॉक स्क्रीन पर कोशिशें',
     },
     missedReasons: {
-      refused: 'फ़ोटो नहीं: कैमरे की अनुमति नहीं है',
+      refused: 'फ़ोटो नहीं: कैमरे की अनुमति नहीं',
       busy: 'फ़ोटो नहीं: कैमरा व्यस्त था या उपलब्ध नहीं था',
       failed: 'फ़ोटो नहीं: कैमरा नहीं चला',
       timeout: 'फ़ोटो नहीं: कैमरे ने बहुत देर लगाई',

@@ -7,7 +7,7 @@ export const links: Translation<typeof english> = {
   toggle: 'लिंक जाँचें',
   status: {
     on: 'ब्राउज़र और चैट ऐप में चालू',
-    off: 'ठगी वाली साइट की चेतावनी पाएँ',
+    off: 'ठगी वाली साइट पर चेतावनी',
     notWorking: 'जाँच रुकी है: अनुमति चाहिए',
   },
   badge: { on: 'चालू', off: 'बंद', notWorking: 'रुकी है' },
@@ -68,7 +68,7 @@ export const links: Translation<typeof english> = {
     proceed: 'फिर भी आगे बढ़ें',
     notificationBody: '{{host}} पर पासवर्ड या कार्ड की जानकारी न डालें।',
     source: { addressBar: 'आपने {{appLabel}} में खोला', message: '{{appLabel}} में आया लिंक' },
-    imitates: 'इस साइट की नकल है',
+    imitates: 'असली साइट यह है',
     realSpelling: 'इसकी असली स्पेलिंग',
     markedHost: '{{host}}। बदले हुए अक्षर: {{characters}}',
   },
@@ -80,7 +80,7 @@ export const links: Translation<typeof english> = {
       advice: 'इससे कुछ भी डाउनलोड न करें।',
     },
     phishingDomain: {
-      name: 'ठगी की जानी-पहचानी साइट',
+      name: 'ठगी वाली साइट',
       title: 'यह ठगी वाली साइट है',
       reason: 'इस पर निजी जानकारी चुराने की शिकायत हुई है।',
       advice: 'पासवर्ड या कार्ड की जानकारी न डालें।',

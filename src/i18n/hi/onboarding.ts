@@ -6,7 +6,7 @@ export const onboarding: Translation<typeof english> = {
   message: 'चोरी पर अलार्म, निजी चीज़ों पर लॉक, और खतरों व ठगी की जाँच।',
   privacyNote: 'कोई अकाउंट नहीं। कुछ अपलोड नहीं होता।',
   start: 'शुरू करें',
-  skip: 'अभी छोड़ें',
+  skip: 'अभी रहने दें',
   allowedContinue: 'अनुमति मिली। आगे बढ़ें',
   credentialTitle: 'Lapwing लॉक करें',
   biometric: {

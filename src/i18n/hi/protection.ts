@@ -22,7 +22,7 @@ export const protection: Translation<typeof english> = {
     working: 'Lapwing जो जाँच सकता है, वह सब ठीक है।',
     off: 'चालू करने पर हर फ़ीचर यहाँ दिखेगा।',
   },
-  states: { stopped: 'नहीं चल रहा', limited: 'सीमित', waiting: 'अभी शुरू नहीं', working: 'चल रहा है' },
+  states: { stopped: 'ठप', limited: 'सीमित', waiting: 'अभी शुरू नहीं', working: 'सक्रिय' },
   features: {
     clap: 'ताली से ढूँढें',
     motion: 'मोशन अलार्म',
@@ -43,7 +43,7 @@ export const protection: Translation<typeof english> = {
   causeCount: '{{causeCount}} चीज़ें ठीक करनी हैं',
   turnedOn: 'चालू फ़ीचर',
   noticed: 'पता चला: {{day}}, {{time}}',
-  stoppedFeatures: 'काम नहीं कर रहे: {{names}}',
+  stoppedFeatures: 'ठप: {{names}}',
   limitedFeatures: 'सीमित: {{names}}',
   leaveOff: '“{{name}}” बंद रहने दें',
   causes: {
@@ -167,7 +167,7 @@ export const protection: Translation<typeof english> = {
     title: 'ऑटोस्टार्ट खुद जाँचें',
     caption: 'Lapwing यह सेटिंग नहीं पढ़ सकता',
     message:
-      'इस फ़ोन में कंपनी का अपना स्विच है, जो Lapwing को बंद कर सकता है या शुरू होने से रोक सकता है। Android ऐप को उसकी स्थिति नहीं बताता।',
+      'इस फ़ोन में कंपनी का अपना स्विच है, जो Lapwing को बंद कर सकता है या शुरू होने से रोक सकता है। Android किसी ऐप को नहीं बताता कि वह चालू है या बंद।',
     steps: {
       xiaomi: 'Lapwing का ऑटोस्टार्ट चालू करें, और उसके बैटरी सेवर में “कोई पाबंदी नहीं” (No restrictions) चुनें।',
       huawei: '“ऐप लॉन्च” में Lapwing को मैन्युअल (Manage manually) पर रखें और तीनों स्विच चालू करें।',

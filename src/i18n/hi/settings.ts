@@ -10,7 +10,7 @@ export const settings: Translation<typeof english> = {
   currentMethods: { pin: 'अभी पिन लगा है', password: 'अभी पासवर्ड लगा है' },
   credentialChanged: { pin: 'नया पिन सेट हो गया', password: 'नया पासवर्ड सेट हो गया' },
   credentialChangedMessage: 'आपका रिकवरी कोड पहले की तरह चलेगा।',
-  biometricSummary: 'Lapwing खोले और अलार्म रोके',
+  biometricSummary: 'Lapwing खोलने और अलार्म रोकने के लिए',
   biometricNotEnrolled: 'पहले फ़ोन की सेटिंग में सेट करें',
   recoverySummary: 'देखें या नया लें',
   recoveryUnconfirmed: 'जाँचें',

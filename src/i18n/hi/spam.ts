@@ -5,7 +5,7 @@ export const spam: Translation<typeof english> = {
   title: 'स्पैम फ़िल्टर',
   subtitle: 'जाँच सिर्फ़ इसी फ़ोन पर',
   row: {
-    off: 'ठगी और विज्ञापन साइलेंट करे',
+    off: 'ठगी और विज्ञापन साइलेंट करता है',
     on: 'इस हफ़्ते कुछ साइलेंट नहीं हुआ',
     rulesOnly: 'ठगी पहचानने के लिए संपर्क चाहिए',
     paused: 'इस पर ध्यान दें',
@@ -29,9 +29,9 @@ export const spam: Translation<typeof english> = {
     action: 'होम पर जाएँ',
   },
   inboxNote:
-    'ब्लॉक हुआ SMS मैसेज ऐप में रहता है। Lapwing उसका नोटिफ़िकेशन हटाता है और उसे 30 दिन यहाँ दिखाता है।',
+    'ब्लॉक हुआ SMS आपके मैसेज ऐप में रहता है। Lapwing उसका नोटिफ़िकेशन हटाता है और उसे 30 दिन यहाँ दिखाता है।',
   about: {
-    title: 'यह कैसे काम करती है',
+    title: 'यह कैसे काम करता है',
     detection: {
       title: 'नियम बनाना ज़रूरी नहीं',
       message: 'Lapwing ठगी और थोक विज्ञापनों को उनके शब्दों और लिंक से पहचानता है।',
@@ -43,7 +43,7 @@ export const spam: Translation<typeof english> = {
     inbox: {
       title: 'SMS इनबॉक्स में रहते हैं',
       message:
-        'SMS सिर्फ़ मैसेज ऐप मिटा सकता है। Lapwing नोटिफ़िकेशन हटाता है, इसलिए मैसेज आने की आवाज़ फिर भी आ सकती है।',
+        'SMS को सिर्फ़ आपका मैसेज ऐप ही मिटा सकता है। Lapwing नोटिफ़िकेशन हटाता है, इसलिए मैसेज आने की आवाज़ फिर भी आ सकती है।',
     },
     privacy: {
       title: 'कुछ भी अपलोड नहीं होता',
@@ -56,7 +56,7 @@ export const spam: Translation<typeof english> = {
     promotion: 'विज्ञापन',
     unspecified: 'शायद स्पैम',
     keyword: 'आपका कीवर्ड',
-    sender: 'ब्लॉक सेंडर',
+    sender: 'ब्लॉक किया सेंडर',
   },
   log: {
     offTitle: 'ठगी और विज्ञापन साइलेंट करें',
@@ -72,7 +72,7 @@ export const spam: Translation<typeof english> = {
     restored: 'वापस लाया गया',
     clearTitle: 'ब्लॉक मैसेज की सूची मिटाएँ?',
     deleteTitle: 'यह मैसेज मिटाएँ?',
-    deleteMessage: 'SMS मैसेज ऐप में रहेंगे। मिटाए गए नोटिफ़िकेशन वापस नहीं आएँगे।',
+    deleteMessage: 'SMS आपके मैसेज ऐप में रहेंगे। मिटाए गए नोटिफ़िकेशन वापस नहीं आएँगे।',
   },
   restore: {
     action: 'वापस लाएँ',
@@ -95,13 +95,13 @@ export const spam: Translation<typeof english> = {
     kinds: {
       keyword: {
         option: 'कीवर्ड',
-        section: 'ब्लॉक कीवर्ड',
+        section: 'ब्लॉक किए गए कीवर्ड',
         field: 'कौन-सा शब्द या वाक्य ब्लॉक करें',
         hint: 'कहीं भी मिले, लंबे शब्द के अंदर भी। छोटे-बड़े अक्षर से फ़र्क नहीं पड़ता।',
       },
       sender: {
         option: 'सेंडर',
-        section: 'ब्लॉक सेंडर',
+        section: 'ब्लॉक किए गए सेंडर',
         field: 'किसे ब्लॉक करें',
         hint: 'पूरा फ़ोन नंबर, भेजने वाले का नाम या ऐप का नाम।',
       },
