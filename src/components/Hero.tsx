@@ -25,6 +25,8 @@ const MAX_RINGS_SIZE = 220;
 const TILE_SIZE = 82;
 /** The height in dp that a header, the texts, one card and two buttons need. */
 const DEFAULT_RESERVED_HEIGHT = 560;
+/** The height in dp that a header, the texts, one banner and one button need. */
+export const SMALL_RESERVED_HEIGHT = 460;
 
 export default function Hero({
   icon,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../Button';
-import Hero from '../Hero';
+import Hero, { SMALL_RESERVED_HEIGHT } from '../Hero';
 import Screen from '../Screen';
 
 type Props = { children?: ReactNode };
@@ -26,6 +26,7 @@ export default function AppRemovedNotice({ children }: Props): ReactElement {
         tone="safe"
         title={t('scan.removed.title')}
         message={t('scan.removed.message')}
+        reservedHeight={SMALL_RESERVED_HEIGHT}
       />
       {children}
     </Screen>

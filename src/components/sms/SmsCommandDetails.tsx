@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { loadPassphrase, shareInstructions } from '../../store/sms/passphraseThunks';
 import { selectPassphraseStatus } from '../../store/sms/smsSelectors';
 import Button from '../Button';
-import Hero from '../Hero';
+import Hero, { SMALL_RESERVED_HEIGHT } from '../Hero';
 import LoadingPlaceholder from '../LoadingPlaceholder';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
@@ -71,6 +71,7 @@ export default function SmsCommandDetails(): ReactElement {
           icon="key-outline"
           title={t('sms.passphrase.introTitle')}
           message={t('sms.passphrase.introMessage')}
+          reservedHeight={SMALL_RESERVED_HEIGHT}
         />
       )}
       {!needsPassphrase && passphrase === null && <LoadingPlaceholder rowCount={3} />}

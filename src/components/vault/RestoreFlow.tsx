@@ -16,7 +16,7 @@ import { selectIsTransferring } from '../../store/vault/vaultSlice';
 import Banner from '../Banner';
 import Button from '../Button';
 import RecoveryCodeForm from '../credential/RecoveryCodeForm';
-import Hero from '../Hero';
+import Hero, { SMALL_RESERVED_HEIGHT } from '../Hero';
 import Screen from '../Screen';
 import ScreenHeader from '../ScreenHeader';
 
@@ -58,6 +58,7 @@ export default function RestoreFlow({ onClose, isOnboarding = false }: Props): R
           tone={isComplete ? 'safe' : 'unknown'}
           title={getReportTitle(report, t)}
           message={t(isComplete ? 'vault.restore.doneMessage' : 'vault.restore.incompleteMessage')}
+          reservedHeight={SMALL_RESERVED_HEIGHT}
         />
         <FailureList report={report} />
       </Screen>
@@ -70,6 +71,7 @@ export default function RestoreFlow({ onClose, isOnboarding = false }: Props): R
           icon="refresh-outline"
           title={t('vault.restore.runningTitle')}
           message={t('vault.restore.runningMessage')}
+          reservedHeight={SMALL_RESERVED_HEIGHT}
         />
         <TransferCard />
       </Screen>
@@ -108,6 +110,7 @@ export default function RestoreFlow({ onClose, isOnboarding = false }: Props): R
         icon="refresh-outline"
         title={t('vault.restore.chooseTitle')}
         message={t('vault.restore.chooseMessage')}
+        reservedHeight={SMALL_RESERVED_HEIGHT}
       />
       {search && (
         <Banner
