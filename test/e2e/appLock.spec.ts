@@ -76,6 +76,18 @@ test('a locked app asks for its pattern or the PIN', async ({ preview }) => {
   await expect(preview.getText('Home screen is open')).toBeVisible();
 });
 
+test('Uninstall Guard explains the accessibility permission', async ({ preview }) => {
+  await preview.openDemo();
+  await preview.openTab('Privacy');
+  await preview.pressButton(/^Uninstall Guard/);
+  await preview.setSimulatorCheckbox('accessibility', false);
+  await preview.pressButton('Allow');
+  await preview.checkScreen('appLock-disclosure', 'Sees open apps and links');
+  await preview.pressButton('Cancel');
+  await preview.pressButton('Setting greyed out or restricted?');
+  await preview.checkScreen('appLock-restricted', 'Android holds this setting back');
+});
+
 test('Uninstall Guard protects the chosen apps', async ({ preview }) => {
   await preview.openDemo();
   await preview.openTab('Privacy');

@@ -37,3 +37,27 @@ test('a new owner gets from onboarding to a stopped charger alarm', async ({ pre
   await preview.checkScreen('home-after-alarm', 'Charger alarm rang');
   await expect(preview.simulator).not.toContainText('Ringing');
 });
+
+test('an owner with a backup can skip every optional step', async ({ preview }) => {
+  await preview.openFreshInstall();
+  await preview.pressButton('Restore from a backup');
+  await preview.checkScreen('onboarding-restore-notice', 'First, set up this phone');
+  await preview.pressButton('Continue');
+  for (let stepNumber = 1; stepNumber <= PERMISSION_STEP_COUNT; stepNumber += 1) {
+    await expect(preview.getText(`${stepNumber} of 8`)).toBeVisible();
+    await preview.pressButton('Skip for now');
+  }
+  await preview.enterPin('4821');
+  await preview.enterPin('4821');
+  await preview.pressButton('Skip for now');
+  await preview.pressButton('Check it later');
+  await preview.checkScreen('onboarding-restore', 'Find your backup');
+  await preview.pressButton('Skip for now');
+  await preview.checkScreen('home-no-permissions', 'Run your first scan');
+
+  await preview.openTab('Privacy');
+  await preview.pressButton(/^Uninstall Guard/);
+  await preview.checkScreen('appLock-guardOff', 'Apps to protect');
+  await preview.pressControl('switch', 'Ask before uninstalling');
+  await preview.checkScreen('appLock-codeRequired', 'Check your recovery code first');
+});
