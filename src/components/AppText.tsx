@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 
@@ -19,7 +19,16 @@ type Props = TextProps & {
   isMuted?: boolean;
   isBold?: boolean;
   isCentered?: boolean;
+  /** Keeps Inter and its spacing in every language, for a number or a code. */
+  isLatin?: boolean;
 };
+
+const DEVANAGARI_PATTERN = /[\u0900-\u097f]/;
+
+/** A name or a message can be in Hindi while the interface is in English. */
+function needsDevanagariStyle(text: ReactNode): boolean {
+  return i18n.language === 'hi' || (typeof text === 'string' && DEVANAGARI_PATTERN.test(text));
+}
 
 export default function AppText({
   variant = 'body',
@@ -27,6 +36,7 @@ export default function AppText({
   isMuted = false,
   isBold = false,
   isCentered = false,
+  isLatin = false,
   style,
   children,
   ...textProps
@@ -42,15 +52,13 @@ export default function AppText({
   ]);
   const fontSize = textStyle.fontSize ?? typography[variant].fontSize;
   const isLarge = fontSize >= typography.smallTitle.fontSize;
+  const isDevanagari = !isLatin && needsDevanagariStyle(children);
 
   return (
     <Text
       maxFontSizeMultiplier={isLarge ? LARGE_TEXT_MAX_SCALE : undefined}
       {...textProps}
-      style={[
-        textStyle,
-        i18n.language === 'hi' && getDevanagariStyle(textStyle.fontFamily, fontSize),
-      ]}
+      style={[textStyle, isDevanagari && getDevanagariStyle(textStyle, fontSize)]}
     >
       {children}
     </Text>

@@ -49,12 +49,16 @@ const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
 /**
  * Inter has no Devanagari, so Hindi uses the system font at a matching weight. Its vowel signs
- * extend past Latin line heights, and letter spacing would break the headstroke.
+ * extend past Latin line heights, and letter spacing would break the headstroke. It has no
+ * capitals, so an uppercase label needs a larger size to stay legible.
  */
-export function getDevanagariStyle(fontFamily: string | undefined, fontSize: number): TextStyle {
+export function getDevanagariStyle(latinStyle: TextStyle, latinFontSize: number): TextStyle {
+  const isUppercase = latinStyle.textTransform === 'uppercase';
+  const fontSize = isUppercase ? typography.caption.fontSize : latinFontSize;
   return {
     fontFamily: 'System',
-    fontWeight: fontFamily === regular ? '400' : '700',
+    fontWeight: latinStyle.fontFamily === regular ? '400' : '700',
+    fontSize,
     lineHeight: Math.ceil(fontSize * DEVANAGARI_LINE_HEIGHT_RATIO),
     letterSpacing: 0,
   };

@@ -41,6 +41,36 @@ async function renderComponent(element) {
 
 beforeEach(() => jest.useFakeTimers());
 
+describe('AppText', () => {
+  afterEach(() => act(() => i18n.changeLanguage('en')));
+
+  it('gives a Hindi name the Devanagari line height in the English interface', async () => {
+    await renderComponent(<AppText variant="rowTitle">माँ</AppText>);
+
+    expect(screen.getByText('माँ')).toHaveStyle({ lineHeight: 23 });
+  });
+
+  it('enlarges an uppercase label in Hindi', async () => {
+    await i18n.changeLanguage('hi');
+
+    await renderComponent(<AppText variant="label">सुरक्षा</AppText>);
+
+    expect(screen.getByText('सुरक्षा')).toHaveStyle({ fontSize: 12.5 });
+  });
+
+  it('keeps the Latin line height in Hindi with isLatin', async () => {
+    await i18n.changeLanguage('hi');
+
+    await renderComponent(
+      <AppText variant="display" isLatin>
+        90
+      </AppText>,
+    );
+
+    expect(screen.getByText('90')).toHaveStyle({ lineHeight: 40 });
+  });
+});
+
 describe('Button', () => {
   it.each([{ isLoading: true }, { isDisabled: true }, { isCompact: true, isDisabled: true }])(
     'ignores a press with %j',

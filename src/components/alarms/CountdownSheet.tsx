@@ -40,7 +40,7 @@ export default function CountdownSheet(): ReactElement | null {
       color={palette.primary}
       label={t('common.duration.seconds', { count: seconds })}
     >
-      <AppText variant="display" style={styles.seconds}>
+      <AppText variant="display" isLatin style={styles.seconds}>
         {seconds}
       </AppText>
       <AppText variant="caption" isMuted>

@@ -57,7 +57,9 @@ export default function ScoreSummary({ lessonId, score }: Props): ReactElement {
             color={hasPassed ? palette.accent : palette.tones.unknown.graphic}
             label={scoreLabel}
           >
-            <AppText variant="display">{t('courses.percent', { percent: scorePercent })}</AppText>
+            <AppText variant="display" isLatin>
+              {t('courses.percent', { percent: scorePercent })}
+            </AppText>
             <AppText variant="caption" isMuted>
               {scoreLabel}
             </AppText>

@@ -37,7 +37,7 @@ export default function RecoveryCodeCard({
     <Card role="group" aria-label={t('credential.recovery.title')} style={styles.card}>
       {code.split('-').map((group, index) => (
         <View key={index} style={styles.group}>
-          <AppText variant="heading" isCentered style={styles.characters}>
+          <AppText variant="heading" isCentered isLatin style={styles.characters}>
             {group}
           </AppText>
         </View>

@@ -96,7 +96,9 @@ export default function ScoreCard(): ReactElement {
           color={ringColors[rating]}
           label={t('home.score.label', { value })}
         >
-          <AppText variant="display">{value}</AppText>
+          <AppText variant="display" isLatin>
+            {value}
+          </AppText>
           <AppText variant="caption" isMuted>
             {t('home.score.outOf')}
           </AppText>

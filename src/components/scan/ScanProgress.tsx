@@ -39,7 +39,7 @@ export default function ScanProgress({ run }: Props): ReactElement {
     <>
       <Card>
         <Rings size={ringsSize} isPulsing={isVisible}>
-          <AppText variant="display">
+          <AppText variant="display" isLatin>
             {t('scan.progress.percent', { percent: Math.floor(progress * 100) })}
           </AppText>
         </Rings>

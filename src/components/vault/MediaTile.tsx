@@ -49,6 +49,7 @@ export default function MediaTile({
           {media.durationMs !== null && (
             <AppText
               variant="label"
+              isLatin
               maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
               style={styles.durationText}
             >

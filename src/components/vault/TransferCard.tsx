@@ -34,6 +34,7 @@ export default function TransferCard(): ReactElement | null {
         <TouchTarget
           visibleHeight={typography.rowTitle.lineHeight}
           onPress={() => dispatch(cancelTransfer())}
+          style={styles.action}
         >
           <AppText variant="action">{t('common.cancel')}</AppText>
         </TouchTarget>
@@ -47,4 +48,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.medium },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   label: { flex: 1 },
+  action: { alignItems: 'flex-end' },
 });
