@@ -47,8 +47,11 @@ export default function Hero({
       {illustration}
       {icon && !illustration && ringsSize >= TILE_SIZE && (
         <Rings size={ringsSize} tone={tone}>
-          <View style={[styles.tile, { backgroundColor: tileColors.tint }]}>
-            <Icon name={icon} size={40} color={tileColors.text} />
+          {/* Dark tints are translucent, so the rings would show through the tile. */}
+          <View style={[styles.tile, { backgroundColor: palette.card }]}>
+            <View style={[styles.tile, { backgroundColor: tileColors.tint }]}>
+              <Icon name={icon} size={40} color={tileColors.text} />
+            </View>
           </View>
         </Rings>
       )}
